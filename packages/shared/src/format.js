@@ -1,0 +1,32 @@
+import { Decimal, plain, toNairaText } from './amounts.js';
+
+// Formatted from strings: Hermes's Intl.NumberFormat cannot take an exact large number.
+function grouped(decimal) {
+    const [whole, fraction] = decimal.split('.');
+    const digits = whole.replace(/\B(?=(\d{3})+$)/g, ',');
+    return fraction ? `${digits}.${fraction}` : digits;
+}
+
+/** '₦5,000', or '₦882,067.50' when there are kobo. */
+export function formatNaira(kobo) {
+    return `${kobo < 0 ? '-' : ''}₦${grouped(toNairaText(Math.abs(kobo)))}`;
+}
+
+/** A rate in naira per coin, to the nearest kobo. */
+export function formatRate(rateNgn) {
+    return formatNaira(Decimal(rateNgn).times(100).round(0, Decimal.roundHalfUp).toNumber());
+}
+
+/** '1,250.75 USDT', with every digit that the amount has. */
+export function formatCrypto(amount, assetCode) {
+    return `${grouped(plain(amount))} ${assetCode}`;
+}
+
+export function maskAccountNumber(accountNumber) {
+    return `••••${accountNumber.slice(-4)}`;
+}
+
+/** An electricity token as meters take it: '1234 5678 9012 3456 7890'. */
+export function formatPowerToken(token) {
+    return token.replace(/[\s-]/g, '').replace(/(.{4})(?=.)/g, '$1 ');
+}
