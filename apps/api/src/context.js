@@ -1,0 +1,29 @@
+import { openDatabase } from './db/open.js';
+import { createAccessTokens } from './features/auth/accessTokens.js';
+import { openJobQueue } from './jobs/queue.js';
+import { createLog } from './log.js';
+import { createRails } from './rails/client.js';
+
+/** Everything that services need from outside themselves. Tests pass their own clock. */
+export async function openContext(settings, { now = () => new Date(), log } = {}) {
+    log ??= createLog(settings.logLevel);
+    const database = await openDatabase(settings, log);
+    const jobs = await openJobQueue(database.pool, log);
+    const rails = createRails(settings);
+    return {
+        settings,
+        now,
+        log,
+        database,
+        db: database.db,
+        signals: database.signals,
+        jobs,
+        rails,
+        accessTokens: createAccessTokens(settings.jwtSecret, now),
+        async close() {
+            await jobs.stop({ graceful: false });
+            await rails.close();
+            await database.close();
+        },
+    };
+}

@@ -1,0 +1,42 @@
+import pg from 'pg';
+import { SetupError } from '../setupError.js';
+import { SECOND } from '../time.js';
+import { PARSERS } from './parsers.js';
+import { createSharedSignals } from './signals.js';
+
+export async function openPostgres({ databaseUrl, databasePoolSize }, log) {
+    const connection = {
+        connectionString: databaseUrl,
+        connectionTimeoutMillis: 10 * SECOND,
+        keepAlive: true,
+    };
+    const pool = new pg.Pool({
+        ...connection,
+        max: databasePoolSize,
+        pipeline: true,
+        // A process that hangs must not keep a user's row locked.
+        idle_in_transaction_session_timeout: 20 * SECOND,
+        types: {
+            getTypeParser: (oid, format) => PARSERS[oid] ?? pg.types.getTypeParser(oid, format),
+        },
+    });
+    // A lost connection fails its own queries. Without listeners it would also end the process.
+    pool.on('connect', (client) => client.on('error', () => {}));
+    pool.on('error', (err) => log.warn({ err }, 'a database connection was lost'));
+
+    try {
+        await pool.query('select 1');
+    } catch (error) {
+        await pool.end();
+        throw new SetupError(`DATABASE_URL does not answer: ${error.message || error.code}.`);
+    }
+    const signals = await createSharedSignals(() => new pg.Client(connection), log);
+    return {
+        pool,
+        signals,
+        async close() {
+            await signals.close();
+            await pool.end();
+        },
+    };
+}

@@ -1,0 +1,46 @@
+import { formatLagosTime } from '@crypto-naira/shared/lagosTime';
+import { Refusal } from '@crypto-naira/shared/refusal';
+import { isSameSecret, keyedDigest, randomToken } from '../secrets.js';
+import { MINUTE, plus } from '../time.js';
+
+const MAX_TRIES = 5;
+const LOCK_MS = 30 * MINUTE;
+
+// A slow hash would not protect 10,000 possible values. The pepper and the lock do.
+export function hashPin(pepper, pin, salt = randomToken(16)) {
+    return `${salt}.${keyedDigest(pepper, `${salt}.${pin}`)}`;
+}
+
+function locked(lockedUntil) {
+    const message = `Too many wrong PINs. Try again after ${formatLagosTime(lockedUntil)}, Lagos time.`;
+    return new Refusal('PIN_LOCKED', message, { lockedUntil });
+}
+
+/**
+ * Checks the PIN of a user whose row is locked. Returns `{refusal, change}`, either of which may
+ * be missing. The change must be committed even when there is a refusal.
+ */
+export function checkPin(user, pin, pepper, now) {
+    if (!user.pinHash) return { refusal: new Refusal('PIN_NOT_SET', 'Set your PIN first.') };
+    const lockedUntil = user.pinLockedUntil && new Date(user.pinLockedUntil);
+    if (lockedUntil > now) return { refusal: locked(lockedUntil) };
+
+    const userId = user.id;
+    if (isSameSecret(hashPin(pepper, pin, user.pinHash.split('.')[0]), user.pinHash)) {
+        return user.pinFailedCount > 0 ? { change: { userId, pinFailedCount: 0 } } : {};
+    }
+    const pinFailedCount = (lockedUntil ? 0 : user.pinFailedCount) + 1;
+    const triesLeft = MAX_TRIES - pinFailedCount;
+    if (triesLeft === 0) {
+        const pinLockedUntil = plus(now, LOCK_MS);
+        return {
+            refusal: locked(pinLockedUntil),
+            change: { userId, pinFailedCount, pinLockedUntil },
+        };
+    }
+    const message = `Wrong PIN. ${triesLeft} ${triesLeft === 1 ? 'try' : 'tries'} left.`;
+    return {
+        refusal: new Refusal('WRONG_PIN', message, { triesLeft }),
+        change: { userId, pinFailedCount },
+    };
+}

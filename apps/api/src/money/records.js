@@ -1,0 +1,100 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { plain } from '@crypto-naira/shared/amounts';
+import { sql } from 'kysely';
+
+// No I, L, O or U, so that a reference survives being read out.
+const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+
+function newReference() {
+    let reference = 'CN';
+    while (reference.length < 16) reference += ALPHABET[randomInt(ALPHABET.length)];
+    return reference;
+}
+
+/** A transaction's row, ready for recordChanges. Every timeline starts at pending. */
+export function newTransaction(at, fields) {
+    const statuses = fields.status === 'pending' ? ['pending'] : ['pending', fields.status];
+    return {
+        id: randomUUID(),
+        reference: newReference(),
+        feeKobo: 0,
+        details: {},
+        timeline: statuses.map((status) => ({ status, at })),
+        createdAt: at,
+        updatedAt: at,
+        ...fields,
+    };
+}
+
+/**
+ * Takes a transaction through `statuses` and sets `fields`, only if it still has the status that
+ * the caller saw. Returns the new row, or undefined if someone else moved it first.
+ */
+export function advance(db, at, transaction, statuses, fields = {}) {
+    const steps = JSON.stringify(statuses.map((status) => ({ status, at })));
+    return db
+        .updateTable('transactions')
+        .set({
+            ...fields,
+            status: statuses.at(-1),
+            details: sql`details || ${JSON.stringify(fields.details ?? {})}::jsonb`,
+            timeline: sql`timeline || ${steps}::jsonb`,
+            updatedAt: at,
+        })
+        .where('id', '=', transaction.id)
+        .where('status', '=', transaction.status)
+        .returningAll()
+        .executeTakeFirst();
+}
+
+export function findTransaction(db, where) {
+    return db
+        .selectFrom('transactions')
+        .selectAll()
+        .where((is) => is.and(where))
+        .executeTakeFirst();
+}
+
+/** A sale, a bank transfer or a bill. */
+export function isPaidByRails({ details }) {
+    return Boolean(details.bank ?? details.bill);
+}
+
+/** The naira that the rails are asked to pay. */
+export function railsAmountKobo({ nairaKobo, feeKobo }) {
+    return nairaKobo - feeKobo;
+}
+
+/** A transaction as the API shows it. */
+export function transactionView(row) {
+    const { details } = row;
+    return {
+        id: row.id,
+        userId: row.userId,
+        type: row.type,
+        direction: row.direction,
+        status: row.status,
+        assetCode: row.assetCode ?? null,
+        cryptoAmount: row.cryptoAmount ? plain(row.cryptoAmount) : null,
+        nairaKobo: row.nairaKobo,
+        feeKobo: row.feeKobo,
+        payoutKobo: details.bank ? railsAmountKobo(row) : null,
+        rateNgn: details.rateNgn ?? null,
+        counterparty: row.counterparty ?? null,
+        note: details.note ?? null,
+        quoteId: row.quoteId ?? null,
+        requestId: details.requestId ?? null,
+        idempotencyKey: row.idempotencyKey ?? null,
+        reference: row.reference,
+        failureReason: row.failureReason ?? null,
+        sessionId: row.sessionId ?? null,
+        token: details.token ?? null,
+        bank: details.bank ?? null,
+        bill: details.bill ?? null,
+        deposit: details.deposit ?? null,
+        timeline: row.timeline,
+        sentAt: row.sentAt ?? null,
+        createdAt: row.createdAt,
+        updatedAt: row.updatedAt,
+    };
+}
