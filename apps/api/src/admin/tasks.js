@@ -1,0 +1,71 @@
+import { setTier } from '../features/console/actions.js';
+import { removeAgent, saveAgent } from '../features/console/agents.js';
+import { audited } from '../features/console/auditLog.js';
+import { findUserByAnyName } from '../features/console/queries.js';
+import { setTradingPaused } from '../features/prices/market.js';
+import { randomToken } from '../secrets.js';
+import { SetupError } from '../setupError.js';
+import { reconcile } from './reconcile.js';
+import { resolve } from './resolve.js';
+
+function trading(paused, verb) {
+    return async (ctx, actor) => {
+        await audited(ctx, actor, async (trx) => {
+            await setTradingPaused(trx, paused);
+            return { action: `${verb} trading` };
+        });
+        return { lines: [`Trading is ${verb}.`] };
+    };
+}
+
+/** The operator's tasks. Each is `(ctx, actor, input) => {lines, failed?}`. */
+export const TASKS = {
+    async 'add-agent'(ctx, actor, { email, name = email, password }) {
+        const chosen = password ?? randomToken(12);
+        await audited(ctx, actor, async (trx) => {
+            await saveAgent(trx, { email, name, password: chosen });
+            return { action: 'added an agent', detail: email };
+        });
+        return {
+            lines: [
+                `${email} can sign in at ${ctx.settings.publicUrl}/console`,
+                ...(password ? [] : [`Password: ${chosen}`]),
+            ],
+        };
+    },
+    async 'remove-agent'(ctx, actor, { email }) {
+        await audited(ctx, actor, async (trx) => {
+            if (!(await removeAgent(trx, email)))
+                throw new SetupError(`No agent has the address ${email}.`);
+            return { action: 'removed an agent', detail: email };
+        });
+        return { lines: [`${email} can no longer sign in.`] };
+    },
+    async 'set-tier'(ctx, actor, { user: typed, tier }) {
+        const user = await findUserByAnyName(ctx.db, typed);
+        if (!user)
+            throw new SetupError(`No user has the phone number, e-mail or username ${typed}.`);
+        await setTier(ctx, actor, user.id, tier);
+        return { lines: [`@${user.username} is on tier ${tier}.`] };
+    },
+    async reconcile(ctx, _actor, { since }) {
+        const differences = await reconcile(ctx, { since: since && new Date(since) });
+        return differences.length === 0
+            ? { lines: ['The ledger balances and agrees with the rails.'] }
+            : { lines: [...differences, `Differences: ${differences.length}.`], failed: true };
+    },
+    async resolve(ctx, actor, input) {
+        await resolve(ctx, actor, input);
+        return {
+            lines: [
+                `${input.reference} is ${input.outcome === 'paid' ? 'completed' : 'reversed'}.`,
+            ],
+        };
+    },
+    'pause-trading': trading(true, 'paused'),
+    'resume-trading': trading(false, 'resumed'),
+};
+
+export function runTask(ctx, { name, actor, input }) {
+    return TASKS[name](ctx, actor, input);
+}

@@ -1,0 +1,34 @@
+import { MINUTE, SECOND, plus } from '../../time.js';
+
+const WINDOW_MS = 30 * MINUTE;
+const SAMPLE_SIZE = 20;
+const MIN_OUTCOMES = 5;
+const SLOW_MS = 30 * SECOND;
+const WARNING_SHARE = 0.3;
+
+function outcomeOf({ status, timeline, createdAt }, now) {
+    if (status === 'reversed') return 'failing';
+    const endedAt = status === 'completed' ? new Date(timeline.at(-1).at) : now;
+    return endedAt - createdAt > SLOW_MS ? 'slow' : 'ok';
+}
+
+/** How our own recent payouts to a bank went. With too few to judge by, it is 'unknown'. */
+export async function bankHealth(db, bankCode, now) {
+    const recent = await db
+        .selectFrom('transactions')
+        .select(['status', 'timeline', 'createdAt'])
+        .where('bankCode', '=', bankCode)
+        .where('createdAt', '>', plus(now, -WINDOW_MS))
+        // A payout that has only just left says nothing yet.
+        .where((is) => is('status', '<>', 'pending').or('createdAt', '<', plus(now, -SLOW_MS)))
+        .orderBy('createdAt', 'desc')
+        .limit(SAMPLE_SIZE)
+        .execute();
+    if (recent.length < MIN_OUTCOMES) return 'unknown';
+    const outcomes = recent.map((payout) => outcomeOf(payout, now));
+    const isCommon = (...kinds) =>
+        outcomes.filter((outcome) => kinds.includes(outcome)).length >=
+        outcomes.length * WARNING_SHARE;
+    if (isCommon('failing')) return 'failing';
+    return isCommon('failing', 'slow') ? 'slow' : 'ok';
+}

@@ -1,0 +1,65 @@
+import { findUser } from '../users/queries.js';
+
+// Where money comes in. Each is asked of the rails on first use, and then kept.
+
+/** Hex addresses are the same in either case. */
+function matchKeyOf(address) {
+    return /^(test_)?0x/i.test(address) ? address.toLowerCase() : address;
+}
+
+async function findOrAsk(db, table, owner, ask) {
+    const find = () =>
+        db
+            .selectFrom(table)
+            .selectAll()
+            .where((is) => is.and(owner))
+            .executeTakeFirst();
+    const kept = await find();
+    if (kept) return kept;
+    const row = { ...owner, ...(await ask()) };
+    await db
+        .insertInto(table)
+        .values(row)
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    const stored = await find();
+    if (!stored) throw new Error(`the rails gave one of our ${table} to two owners`);
+    return stored;
+}
+
+export function depositAddress({ db, rails }, userId, network) {
+    return findOrAsk(db, 'depositAddresses', { userId, network }, async () => {
+        const given = await rails.address(network, userId);
+        return { ...given, matchKey: matchKeyOf(given.address) };
+    });
+}
+
+/** The account of `ownerId`, a user or one of their requests. Transfers to it credit `userId`. */
+export async function virtualAccount({ db, rails }, ownerId, userId) {
+    const { fullName } = await findUser(db, { id: userId });
+    const { accountNumber, bankName } = await findOrAsk(
+        db,
+        'virtualAccounts',
+        { ownerId, userId },
+        () => rails.virtualAccount(ownerId, fullName),
+    );
+    return { accountNumber, bankName, accountName: fullName };
+}
+
+/** Whose address this is, on `network` if we gave it out there and otherwise on any. */
+export async function findAddressOwner(db, address, network) {
+    const owners = await db
+        .selectFrom('depositAddresses')
+        .select(['userId', 'network'])
+        .where('matchKey', '=', matchKeyOf(address))
+        .execute();
+    return owners.find((owner) => owner.network === network) ?? owners[0];
+}
+
+export function findVirtualAccount(db, accountNumber) {
+    return db
+        .selectFrom('virtualAccounts')
+        .selectAll()
+        .where('accountNumber', '=', accountNumber)
+        .executeTakeFirst();
+}

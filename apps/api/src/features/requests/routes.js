@@ -1,0 +1,53 @@
+import { requestSchema } from '@crypto-naira/shared/schemas/payments';
+import { z } from 'zod';
+import { pageField } from '../../db/paging.js';
+import { PaymentRequest, list, nextPage } from '../../replies.js';
+import { listRequests, ownRequest, requestView } from './queries.js';
+import { closeRequest, createRequest, publicRequest } from './service.js';
+
+function closingRoute(verb, status, summary) {
+    return {
+        method: 'post',
+        path: `/requests/:id/${verb}`,
+        summary,
+        reply: PaymentRequest,
+        handle: (ctx, { auth, params }) => closeRequest(ctx, auth.userId, params.id, status),
+    };
+}
+
+export const requestRoutes = [
+    {
+        method: 'post',
+        path: '/requests',
+        summary: 'Ask a user, or an outside payer, for money',
+        body: requestSchema,
+        reply: PaymentRequest,
+        handle: (ctx, { auth, body }) => createRequest(ctx, auth.userId, body),
+    },
+    {
+        method: 'get',
+        path: '/requests',
+        summary: 'List sent or received requests, newest first',
+        query: z.object({ box: z.enum(['sent', 'received']).default('sent'), page: pageField }),
+        reply: list('requests', PaymentRequest, { nextPage }),
+        handle: (ctx, { auth, query }) => listRequests(ctx, auth.userId, query),
+    },
+    {
+        method: 'get',
+        path: '/requests/:id',
+        summary: 'Get a request',
+        reply: PaymentRequest,
+        handle: async (ctx, { auth, params }) =>
+            requestView(ctx, await ownRequest(ctx.db, params.id, auth.userId)),
+    },
+    closingRoute('decline', 'declined', 'Decline a request, as its payer'),
+    closingRoute('cancel', 'cancelled', 'Cancel a request, as its requester'),
+];
+
+/** The pay page's data, under /pay/api. */
+export const payPageRoute = {
+    method: 'get',
+    path: '/:shareCode',
+    access: 'public',
+    handle: (ctx, { params }) => publicRequest(ctx, params.shareCode),
+};

@@ -1,0 +1,109 @@
+import { recordChanges } from '../../db/changes.js';
+import { readPage } from '../../db/paging.js';
+import { findTransaction } from '../../money/records.js';
+import { found } from '../../refusals.js';
+import { cleanImage } from './images.js';
+
+function firstLine(text) {
+    return text.split(/\r?\n/)[0].replace(/^(.{79}).{2,}$/su, '$1…');
+}
+
+export function ticketView({ seq, ...ticket }) {
+    return ticket;
+}
+
+export async function findTicket(db, where) {
+    const ticket = await db
+        .selectFrom('tickets')
+        .selectAll()
+        .where((is) => is.and(where))
+        .executeTakeFirst();
+    return found(ticket, 'ticket');
+}
+
+/** A ticket with its messages. `imageBase` is where this reader fetches images. */
+export async function readThread(db, where, imageBase = '/api/images') {
+    const ticket = await findTicket(db, where);
+    const rows = await db
+        .selectFrom('ticketMessages')
+        .select(['id', 'ticketId', 'sender as from', 'text', 'imageId', 'createdAt'])
+        .where('ticketId', '=', ticket.id)
+        .orderBy('seq')
+        .execute();
+    const messages = rows.map(({ imageId, ...message }) => ({
+        ...message,
+        imageUrl: imageId && `${imageBase}/${imageId}`,
+    }));
+    return { ...ticketView(ticket), messages };
+}
+
+export async function listTickets(db, userId, page) {
+    const query = db.selectFrom('tickets').selectAll().where('userId', '=', userId);
+    const { rows, nextPage } = await readPage(query, 'tickets', page);
+    return { tickets: rows.map(ticketView), nextPage };
+}
+
+export async function setTicketStatus(db, at, id, status) {
+    await db.updateTable('tickets').set({ status, updatedAt: at }).where('id', '=', id).execute();
+}
+
+/** A user's message opens a ticket again, even a closed one. */
+async function addMessage(trx, at, ticket, { sender, text, jpeg }) {
+    const image =
+        jpeg &&
+        (await trx
+            .insertInto('images')
+            .values({ userId: ticket.userId, jpeg })
+            .returning('id')
+            .executeTakeFirst());
+    await trx
+        .insertInto('ticketMessages')
+        .values({ ticketId: ticket.id, sender, text, imageId: image?.id, createdAt: at })
+        .execute();
+    await setTicketStatus(trx, at, ticket.id, sender === 'user' ? 'open' : 'answered');
+}
+
+async function writeAsUser(ctx, { text, file }, ticketIn) {
+    const jpeg = file && (await cleanImage(file.buffer));
+    return ctx.db.transaction().execute(async (trx) => {
+        const at = ctx.now();
+        const ticket = await ticketIn(trx, at);
+        await addMessage(trx, at, ticket, { sender: 'user', text, jpeg });
+        return readThread(trx, { id: ticket.id });
+    });
+}
+
+export function openTicket(ctx, userId, message) {
+    return writeAsUser(ctx, message, async (trx, at) => {
+        const transactionRef = message.transactionRef?.toUpperCase();
+        if (transactionRef)
+            found(await findTransaction(trx, { userId, reference: transactionRef }), 'transaction');
+        return trx
+            .insertInto('tickets')
+            .values({
+                userId,
+                transactionRef,
+                subject: firstLine(message.text),
+                status: 'open',
+                createdAt: at,
+                updatedAt: at,
+            })
+            .returningAll()
+            .executeTakeFirst();
+    });
+}
+
+export function replyAsUser(ctx, userId, id, message) {
+    return writeAsUser(ctx, message, (trx) => findTicket(trx, { id, userId }));
+}
+
+export async function replyAsAgent(trx, at, ticket, text) {
+    await addMessage(trx, at, ticket, { sender: 'agent', text });
+    const notice = {
+        userId: ticket.userId,
+        ticketId: ticket.id,
+        title: 'Support replied',
+        body: firstLine(text),
+    };
+    await recordChanges(trx, { at, notifications: [notice] });
+}

@@ -1,0 +1,91 @@
+import { z } from 'zod';
+import { balancesOf, nairaKoboOf } from '../../ledger/queries.js';
+import { found } from '../../refusals.js';
+import { Transaction, count, decimal, kobo, list, object, text } from '../../replies.js';
+import { depositAddress, virtualAccount } from '../incoming/destinations.js';
+import { findMarket } from '../prices/market.js';
+import { listTransactions } from '../transactions/queries.js';
+import { holdingsOf } from './holdings.js';
+
+const HOME_ROWS = 5;
+
+const Wallet = object({
+    assetCode: text,
+    balance: decimal,
+    valueKobo: kobo,
+    asset: object({
+        code: text,
+        name: text,
+        network: text,
+        networkName: text,
+        decimals: count,
+        confirmations: count,
+        enabled: z.boolean(),
+        minTrade: decimal,
+    }),
+});
+
+export const walletRoutes = [
+    {
+        method: 'get',
+        path: '/home',
+        summary: 'Get the balances, the latest 5 transactions and up to 5 pending ones',
+        reply: object({
+            nairaKobo: kobo,
+            cryptoValueKobo: kobo,
+            transactions: z.array(Transaction),
+            pending: z.array(Transaction),
+        }),
+        async handle({ db }, { auth: { userId } }) {
+            const [{ nairaKobo, wallets }, latest, pending] = await Promise.all([
+                holdingsOf(db, userId),
+                listTransactions(db, { userId }, HOME_ROWS),
+                listTransactions(db, { userId, status: 'pending' }, HOME_ROWS),
+            ]);
+            return {
+                nairaKobo,
+                cryptoValueKobo: wallets.reduce((sum, { valueKobo }) => sum + valueKobo, 0),
+                transactions: latest.transactions,
+                pending: pending.transactions,
+            };
+        },
+    },
+    {
+        method: 'get',
+        path: '/wallets',
+        summary: 'Get a wallet for each asset',
+        reply: list('wallets', Wallet, { nairaKobo: kobo }),
+        handle: ({ db }, { auth }) => holdingsOf(db, auth.userId),
+    },
+    {
+        method: 'get',
+        path: '/wallets/:assetCode/address',
+        summary: "Get an asset's deposit address",
+        reply: object({ address: text, network: text, memo: text.nullable() }),
+        async handle(ctx, { auth, params }) {
+            const { network } = found(await findMarket(ctx.db, params.assetCode), 'asset');
+            const { address, memo } = await depositAddress(ctx, auth.userId, network);
+            return { address, network, memo };
+        },
+    },
+    {
+        method: 'get',
+        path: '/naira-account',
+        summary: 'Get the naira balance and the bank account that funds it',
+        reply: object({
+            balanceKobo: kobo,
+            virtualAccountNumber: text,
+            virtualBankName: text,
+            virtualAccountName: text,
+        }),
+        async handle(ctx, { auth: { userId } }) {
+            const account = await virtualAccount(ctx, userId, userId);
+            return {
+                balanceKobo: nairaKoboOf(await balancesOf(ctx.db, userId)),
+                virtualAccountNumber: account.accountNumber,
+                virtualBankName: account.bankName,
+                virtualAccountName: account.accountName,
+            };
+        },
+    },
+];
