@@ -58,7 +58,7 @@ const live = common.extend({
 
 const sandbox = common.extend({
     DATABASE_URL: databaseUrl.optional(),
-    SANDBOX_PORT: port.default(5001),
+    SANDBOX_PORT: port.optional(),
     RAILS_URL: httpUrl.optional(),
     JWT_SECRET: z.string(),
     PIN_PEPPER: z.string(),
@@ -76,6 +76,12 @@ function camelCase(name) {
     return name.toLowerCase().replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 }
 
+/** The address at which this machine reaches its own server on `host`. */
+export function localUrl(host, port) {
+    const name = ['0.0.0.0', '::'].includes(host) ? '127.0.0.1' : host;
+    return `http://${name.includes(':') ? `[${name}]` : name}:${port}`;
+}
+
 function readSandbox(given) {
     const values = parse(sandbox, {
         ...sandboxSecrets(given.DATA_DIR ?? DEFAULT_DATA_DIR),
@@ -84,8 +90,9 @@ function readSandbox(given) {
     if (!values.DATABASE_URL && values.ROLE !== 'all') {
         throw new SetupError('ROLE must be all without DATABASE_URL.');
     }
-    values.RAILS_URL ??= `http://127.0.0.1:${values.SANDBOX_PORT}`;
-    values.PUBLIC_URL ??= `http://127.0.0.1:${values.PORT}`;
+    values.SANDBOX_PORT ??= values.PORT + 1;
+    values.RAILS_URL ??= localUrl(values.HOST, values.SANDBOX_PORT);
+    values.PUBLIC_URL ??= localUrl(values.HOST, values.PORT);
     values.SUPPORT_CONTACT ??= 'support@example.com';
     return values;
 }

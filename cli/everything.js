@@ -1,0 +1,26 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { startServer } from '../apps/api/src/server.js';
+import { localUrl } from '../apps/api/src/settings.js';
+import { seedDemo } from './demo.js';
+
+/** Runs the API and the worker here, and the rails in a process of their own. */
+export async function startEverything(settings) {
+    // The rails end when this process does, even if it is killed.
+    const rails = fork(new URL('crypto-naira.js', import.meta.url), ['rails']);
+    rails.once('exit', (code) => code && process.exit(code));
+    await once(rails, 'message');
+
+    const railsUrl = localUrl(settings.host, settings.sandboxPort);
+    const server = await startServer({ ...settings, railsUrl });
+    await seedDemo(server.ctx, railsUrl);
+    console.log(`
+Crypto Naira is running in its sandbox. No money here is real.
+
+  Open this:        ${railsUrl}
+  The app alone:    ${settings.publicUrl}
+  Support console:  ${settings.publicUrl}/console
+
+Data is kept in ${settings.dataDir}. Press Ctrl+C to stop.`);
+    return server;
+}
