@@ -1,0 +1,143 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { after, before, beforeEach } from 'node:test';
+import { Webhook } from 'standardwebhooks';
+import supertest from 'supertest';
+import { createDatabase } from '../../../../scripts/postgres.js';
+import { createSandboxApp } from '../../../sandbox/src/app.js';
+import { openWorld } from '../../../sandbox/src/world.js';
+import { reconcile } from '../../src/admin/reconcile.js';
+import { runTask } from '../../src/admin/tasks.js';
+import { createApp } from '../../src/app.js';
+import { openContext } from '../../src/context.js';
+import { readPriceFeed } from '../../src/features/prices/feed.js';
+import { sendQueuedMessages } from '../../src/jobs/messages.js';
+import { listen } from '../../src/listen.js';
+import { createLog } from '../../src/log.js';
+import { settle } from '../../src/money/settle.js';
+import { claimDue } from '../../src/money/settlementQueue.js';
+import { readSettings } from '../../src/settings.js';
+import { checkAgainstContract } from './contract.js';
+
+// The server's own time zone must not matter.
+process.env.TZ = 'America/Los_Angeles';
+
+const LOOPBACK = { host: '127.0.0.1', port: 0 };
+const urlOf = (server) => `http://127.0.0.1:${server.address().port}`;
+
+/** Settings for a new database: PGlite, or PostgreSQL when TEST_DATABASE_URL is set. */
+export async function freshEnvironment() {
+    const server = process.env.TEST_DATABASE_URL;
+    return {
+        MODE: 'sandbox',
+        DATA_DIR: mkdtempSync(join(tmpdir(), 'crypto-naira-test-')),
+        DATABASE_URL: server ? await createDatabase(server) : '',
+        RATE_LIMIT_PER_MINUTE: '1000000',
+    };
+}
+
+/**
+ * The real API and the real sandbox, on loopback and on one clock that only tests move. No
+ * background loop runs: `work()` does what is due.
+ */
+export async function startStack(overrides = {}) {
+    const env = { ...(await freshEnvironment()), ...overrides };
+    const { railsToken, railsWebhookSecret, dataDir } = readSettings(env);
+    let time = Date.parse('2027-03-01T09:00:00Z');
+    const now = () => new Date(time);
+    const logLines = [];
+
+    const world = openWorld({
+        dataDir,
+        now,
+        webhookSecret: railsWebhookSecret,
+        apiUrl: () => urlOf(api),
+    });
+    const sandbox = await listen(createSandboxApp(world, { token: railsToken }), LOOPBACK);
+    const settings = readSettings({ ...env, RAILS_URL: urlOf(sandbox) });
+    const ctx = await openContext(settings, {
+        now,
+        log: createLog('info', { write: (line) => logLines.push(line) }),
+    });
+    const api = await listen(createApp(ctx), LOOPBACK);
+    await readPriceFeed(ctx);
+
+    async function call(method, path, body, headers = {}) {
+        const reply = await supertest(urlOf(api))[method](`/api${path}`).set(headers).send(body);
+        checkAgainstContract(method, path, reply);
+        return reply;
+    }
+
+    async function settleDue() {
+        const jobs = await claimDue(ctx.db, now(), 100);
+        await Promise.all(jobs.map((job) => settle(ctx, job)));
+        return jobs.length;
+    }
+
+    return {
+        ctx,
+        world,
+        logLines,
+        now,
+        call,
+        url: urlOf(api),
+        settleDue,
+        async work() {
+            do await world.tick();
+            while (await settleDue());
+            await sendQueuedMessages(ctx);
+        },
+        async passTime(ms, { feed = true } = {}) {
+            time += ms;
+            if (feed) await readPriceFeed(ctx);
+        },
+        sendEvent(type, data, { id = randomUUID(), secret = railsWebhookSecret } = {}) {
+            const body = JSON.stringify({ type, data });
+            const sentAt = new Date();
+            return call('post', '/rails/events', body, {
+                'content-type': 'application/json',
+                'webhook-id': id,
+                'webhook-timestamp': String(Math.floor(sentAt / 1000)),
+                'webhook-signature': new Webhook(secret).sign(id, sentAt, body),
+            });
+        },
+        admin: (name, input = {}) => runTask(ctx, { name, input, actor: 'operator test' }),
+        messagesTo: (contact) =>
+            world.messages
+                .all()
+                .filter(({ to }) => to === contact)
+                .map(({ text }) => text),
+        differences: () => reconcile(ctx, { secondLookMs: 0 }),
+        async stop() {
+            for (const server of [api, sandbox]) server.close().closeAllConnections();
+            await ctx.close();
+            world.close();
+            rmSync(dataDir, { recursive: true });
+        },
+    };
+}
+
+/** One stack for a test file. Each test starts with the rails behaving. */
+export function useStack(overrides) {
+    const stack = {};
+    before(async () => Object.assign(stack, await startStack(overrides)));
+    beforeEach(() => {
+        for (const rail of [stack.world.payouts, stack.world.bills])
+            rail.setSwitch({ mode: 'completed' });
+    });
+    after(() => stack.stop());
+    return stack;
+}
+
+export function assertRefused(reply, status, code) {
+    assert.deepEqual([reply.status, reply.body.code], [status, code], reply.body.message);
+}
+
+/** The body of a reply that must have succeeded. */
+export function ok(reply) {
+    assert.ok(reply.ok, JSON.stringify(reply.body));
+    return reply.body;
+}

@@ -1,0 +1,45 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+
+export const CLI = new URL('../cli/crypto-naira.js', import.meta.url);
+
+export async function freePort() {
+    const server = createServer().listen(0, '127.0.0.1');
+    await once(server, 'listening');
+    const { port } = server.address();
+    await once(server.close(), 'close');
+    return port;
+}
+
+/** Starts a script and waits until it says that it is ready. It ends when this process does. */
+export async function startProcess(script, words, env) {
+    const child = fork(script, words, {
+        env: { ...process.env, ...env },
+        execArgv: [],
+        stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    });
+    const exited = once(child, 'exit');
+    const isReady = await Promise.race([
+        once(child, 'message').then(() => true),
+        exited.then(() => false),
+    ]);
+    if (!isReady) throw new Error(`${[script, ...words].join(' ')} did not start`);
+    return {
+        pid: child.pid,
+        async stop(signal = 'SIGTERM') {
+            child.kill(signal);
+            return (await exited)[0];
+        },
+    };
+}
+
+/** Runs `crypto-naira …` to its end. Returns its exit code and all that it printed. */
+export async function runCli(words, env) {
+    const child = fork(CLI, words, { env: { ...process.env, ...env }, execArgv: [], silent: true });
+    let output = '';
+    for (const stream of [child.stdout, child.stderr])
+        stream.on('data', (text) => (output += text));
+    const [code] = await once(child, 'close');
+    return { code, output };
+}
