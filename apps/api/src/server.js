@@ -19,8 +19,8 @@ async function drain(server) {
 }
 
 /** Runs the API, the worker or both, as ROLE says. Returns `{ctx, server, stop}`. */
-export async function startServer(settings) {
-    const ctx = await openContext(settings);
+export async function startServer(settings, overrides) {
+    const ctx = await openContext(settings, overrides);
     const priceFeed = repeat('reading prices', 5 * SECOND, ctx.log, () => readPriceFeed(ctx));
     let server;
     let worker;

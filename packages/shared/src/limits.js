@@ -1,6 +1,8 @@
 import { formatNaira } from './format.js';
 import { Refusal } from './refusal.js';
 
+export const MAX_BANK_ACCOUNTS = 5;
+
 /** The outward transactions that use up the daily limit. Bills do not. */
 export const DAILY_LIMIT_TYPES = [
     'buy',

@@ -1,10 +1,10 @@
+import { MAX_BANK_ACCOUNTS } from '@crypto-naira/shared/limits';
 import { Refusal } from '@crypto-naira/shared/refusal';
 import { sql } from 'kysely';
 import { lockUser } from '../../money/holds.js';
 import { found } from '../../refusals.js';
 import { lookUpAccount } from './lookup.js';
 
-const MAX_ACCOUNTS = 5;
 const savedAccountId = sql`details #>> '{bank,bankAccountId}'`;
 
 function salesOf(db, userId) {
@@ -37,10 +37,10 @@ export async function saveBankAccount(ctx, userId, input) {
                 bankCode === input.bankCode && accountNumber === input.accountNumber,
         );
         if (same) return same;
-        if (saved.length >= MAX_ACCOUNTS) {
+        if (saved.length >= MAX_BANK_ACCOUNTS) {
             throw new Refusal(
                 'TOO_MANY_ACCOUNTS',
-                `You can save ${MAX_ACCOUNTS} bank accounts. Delete one first.`,
+                `You can save ${MAX_BANK_ACCOUNTS} bank accounts. Delete one first.`,
             );
         }
         return trx

@@ -1,0 +1,14 @@
+export { Pill, Tile } from './Badges';
+export { Button, IconButton } from './Button';
+export { Card, Divider, RowGroup } from './Card';
+export { Chips } from './Chips';
+export { DigitsInput } from './DigitsInput';
+export { ChoiceField, Field, Labelled } from './Field';
+export { Mark } from './Mark';
+export { Notice } from './Notice';
+export { Facts, Row } from './Row';
+export { ListScreen, Screen } from './Screen';
+export { Inline, Stack } from './Stack';
+export { Empty, Loaded } from './States';
+export { Text } from './Text';
+export { Touchable } from './Touchable';

@@ -1,0 +1,50 @@
+import { loginSchema } from '@crypto-naira/shared/schemas/auth';
+import { openURL } from 'expo-linking';
+import { postSignedOut } from '../../api/http';
+import { FormError } from '../../components/Form';
+import { Button, Screen, Text, Touchable } from '../../components/ui';
+import { useApiForm } from '../../hooks/useApiForm';
+import { useConnection } from '../../stores/connection';
+import { readDeviceToken, saveSession } from '../../stores/session';
+import { ContactField, PasswordField } from './fields';
+
+async function signIn(values) {
+    await saveSession(
+        await postSignedOut('/auth/login', { ...values, deviceToken: await readDeviceToken() }),
+    );
+}
+
+function SupportLink() {
+    const contact = useConnection(({ server }) => server?.supportContact);
+    if (!contact) return null;
+    // A phone with no app for the link still shows the address.
+    const open = () =>
+        openURL(`${contact.includes('@') ? 'mailto' : 'tel'}:${contact}`).catch(() => {});
+    return (
+        <Touchable role="link" onPress={open}>
+            <Text variant="small" tone="quiet" center>
+                Locked out, or lost your SIM? Reach support at {contact}
+            </Text>
+        </Touchable>
+    );
+}
+
+export function SignInScreen({ navigation }) {
+    const form = useApiForm(loginSchema, { contact: '', password: '' }, signIn);
+    return (
+        <Screen title="Welcome back">
+            <ContactField form={form} />
+            <PasswordField form={form} />
+            <FormError form={form} />
+            <Button label="Sign in" busy={form.isBusy} onPress={form.submit} />
+            <Button
+                kind="link"
+                label="Forgot password?"
+                onPress={() =>
+                    navigation.navigate('ForgotPassword', { contact: form.getValues('contact') })
+                }
+            />
+            <SupportLink />
+        </Screen>
+    );
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { DigitsStep } from '../../components/DigitsStep';
+import { Sheet } from '../../components/Sheet';
+import { Button, Card, Facts, Text } from '../../components/ui';
+import { CheckingNotice } from './CheckingNotice';
+import { useIntent } from './IntentProvider';
+import { useSecondsLeft } from './countdown';
+
+function PinEntry({ confirm, isSending }) {
+    const { navigate } = useNavigation();
+    const secondsLeft = useSecondsLeft(confirm.payment.countdown);
+    const hasExpired = secondsLeft === 0 && !isSending;
+    useEffect(() => {
+        if (hasExpired) confirm.refuse({ code: 'QUOTE_EXPIRED' });
+    }, [hasExpired, confirm]);
+
+    function forgot() {
+        confirm.close();
+        navigate('ForgotPin');
+    }
+    return (
+        <>
+            <DigitsStep pin label="PIN" onEntered={confirm.enterPin} />
+            {secondsLeft > 0 && (
+                <Text variant="small" tone="quiet" center figures>
+                    This rate holds for {secondsLeft}s
+                </Text>
+            )}
+            <Button kind="link" label="Forgot PIN?" disabled={isSending} onPress={forgot} />
+        </>
+    );
+}
+
+export function ConfirmSheet({ confirm }) {
+    const { isSending } = useIntent();
+    const { payment, isChecking, isOnline } = confirm;
+    if (!payment) return null;
+    return (
+        <Sheet
+            title={isChecking ? 'Your payment' : 'Enter your PIN'}
+            onClose={isSending ? undefined : confirm.close}
+        >
+            <Card>
+                <Facts facts={payment.facts} />
+            </Card>
+            {isChecking ? (
+                <>
+                    <CheckingNotice />
+                    <Button
+                        label="Confirm again"
+                        disabled={!isOnline}
+                        onPress={() => confirm.open(payment)}
+                    />
+                </>
+            ) : (
+                <PinEntry confirm={confirm} isSending={isSending} />
+            )}
+        </Sheet>
+    );
+}

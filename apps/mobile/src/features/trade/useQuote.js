@@ -1,0 +1,30 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { api } from '../../api/client';
+import { keys } from '../../api/keys';
+import { useSettled } from '../../hooks/useSettled';
+import { startStopwatch } from '../../platform/stopwatch';
+
+async function fetchQuote(input) {
+    const stopwatch = startStopwatch();
+    const quote = await api.post('/quotes', input);
+    return {
+        ...quote,
+        countdown: { stopwatch, lifeMs: Date.parse(quote.expiresAt) - Date.parse(quote.createdAt) },
+    };
+}
+
+/** The quote for `input`, fetched when typing pauses. It changes only with the input or by `renew`. */
+export function useQuote(input) {
+    const [round, setRound] = useState(0);
+    const isSettled = useSettled(input ?? null);
+    const { data, error } = useQuery({
+        queryKey: keys.quote({ ...input, round }),
+        queryFn: () => fetchQuote(input),
+        enabled: Boolean(input) && isSettled,
+        staleTime: 'static',
+        gcTime: 0,
+        retry: false,
+    });
+    return { quote: data, quoteError: error, renew: () => setRound((last) => last + 1) };
+}

@@ -1,0 +1,88 @@
+import { formatCrypto, formatNaira, formatPowerToken } from '@crypto-naira/shared/format';
+import { formatDebit, transactionTitle } from '@crypto-naira/shared/transactions';
+import { useWallets } from '../../api/queries';
+import { CopyButton } from '../../components/CopyButton';
+import { CircleAlert, CircleCheck, Clock, RotateCcw } from '../../components/icons';
+import { Card, Notice, Pill, Stack, Text, Tile } from '../../components/ui';
+import { Timeline } from './Timeline';
+import { STATUSES, mainAmount } from './describe';
+
+const ICONS = { pending: Clock, completed: CircleCheck, failed: CircleAlert, reversed: RotateCcw };
+
+function headline(transaction) {
+    const { status, type, bank, bill } = transaction;
+    if (status === 'reversed')
+        return type === 'sell' ? 'Your crypto is back' : 'Your money is back';
+    if (!(bank ?? bill)) return transactionTitle(transaction);
+    return status === 'completed' ? 'Paid' : 'On its way';
+}
+
+function Reversal({ transaction }) {
+    const { data: holdings, isFetching } = useWallets();
+    const wallet = holdings?.wallets.find(({ assetCode }) => assetCode === transaction.assetCode);
+    const balance =
+        holdings &&
+        (wallet ? formatCrypto(wallet.balance, wallet.assetCode) : formatNaira(holdings.nairaKobo));
+    // Until it has been read again, the balance is the one from before the refund.
+    const now = balance && !isFetching ? ` Your balance is ${balance}.` : '';
+    return (
+        <Notice tone="info" title={transaction.failureReason}>
+            You were not charged.{now}
+        </Notice>
+    );
+}
+
+function PowerToken({ token }) {
+    return (
+        <Card>
+            <Text variant="label" tone="quiet" center>
+                Your meter token
+            </Text>
+            <Text variant="heading" center figures selectable>
+                {formatPowerToken(token)}
+            </Text>
+            <CopyButton kind="secondary" label="Copy token" text={token} />
+        </Card>
+    );
+}
+
+/** Where a transaction's money is now, and how it got there. */
+export function Outcome({ transaction, isSlow }) {
+    const { status, direction, counterparty, token, bill } = transaction;
+    const isReversed = status === 'reversed';
+    const party =
+        counterparty &&
+        `${direction === 'in' ? 'From' : isReversed ? 'Meant for' : 'To'} ${counterparty}`;
+    return (
+        <>
+            <Stack gap="sm" center>
+                <Tile icon={ICONS[status]} tone={STATUSES[status].tone} size={56} />
+                <Text role="heading" aria-live="polite" variant="heading" center>
+                    {headline(transaction)}
+                </Text>
+                <Text variant="display" center figures>
+                    {isReversed ? formatDebit(transaction) : mainAmount(transaction)}
+                </Text>
+                <Text variant="small" tone="quiet" center>
+                    {party ??
+                        (transaction.type === 'buy'
+                            ? `For ${formatCrypto(transaction.cryptoAmount, transaction.assetCode)}`
+                            : 'To your wallet')}
+                </Text>
+                <Pill {...STATUSES[status]} />
+            </Stack>
+            {isReversed && <Reversal transaction={transaction} />}
+            {isSlow && status === 'pending' && direction === 'out' && (
+                <Notice
+                    tone="waiting"
+                    title={`The ${bill ? 'provider' : 'bank'} has not answered yet`}
+                >
+                    Your money is safe. We keep asking until it is paid or comes back to your
+                    wallet. You can leave this screen, and we will tell you.
+                </Notice>
+            )}
+            {token && !isReversed && <PowerToken token={token} />}
+            <Timeline transaction={transaction} />
+        </>
+    );
+}

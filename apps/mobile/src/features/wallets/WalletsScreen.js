@@ -1,0 +1,82 @@
+import { formatCrypto, formatNaira, formatRate } from '@crypto-naira/shared/format';
+import { midRate } from '@crypto-naira/shared/pricing';
+import { useNavigation } from '@react-navigation/native';
+import { LastUpdated } from '../../components/LastUpdated';
+import { Button, Card, Facts, Inline, Screen, Stack, Text } from '../../components/ui';
+import { useIsOnline } from '../../stores/connection';
+import { MarketNotice, marketProblem } from '../trade/MarketNotice';
+import { usePrice } from '../trade/usePrice';
+import { AssetChips, useChosenWallet } from './AssetChips';
+import { PriceChart } from './PriceChart';
+import { WithWallets } from './WithWallets';
+
+const FRAME = { tab: true, title: 'Wallets' };
+
+function Wallets({ wallets, query }) {
+    const { navigate } = useNavigation();
+    const [wallet, chooseAsset] = useChosenWallet(wallets);
+    const { asset, assetCode, balance, valueKobo } = wallet;
+    const market = usePrice(assetCode);
+    const canTrade = useIsOnline() && !marketProblem(asset, market);
+    return (
+        <Screen {...FRAME} onRefresh={query.refetch}>
+            <AssetChips wallets={wallets} chosen={wallet} onChange={chooseAsset} />
+            <LastUpdated query={query} />
+            <Card>
+                <Stack gap="xs">
+                    <Text variant="label" tone="quiet">
+                        {asset.name} balance
+                    </Text>
+                    <Text variant={balance.length > 12 ? 'heading' : 'display'} figures>
+                        {formatCrypto(balance, assetCode)}
+                    </Text>
+                    <Text tone="quiet" figures>
+                        Worth {formatNaira(valueKobo)}
+                    </Text>
+                </Stack>
+                <Inline wrap>
+                    <Button
+                        grow
+                        kind="secondary"
+                        label="Receive"
+                        onPress={() => navigate('Receive', { assetCode })}
+                    />
+                    <Button
+                        grow
+                        kind="secondary"
+                        label="Buy"
+                        disabled={!canTrade}
+                        onPress={() => navigate('Buy', { assetCode })}
+                    />
+                    <Button
+                        grow
+                        label="Sell"
+                        disabled={!canTrade}
+                        onPress={() => navigate('Sell', { assetCode })}
+                    />
+                </Inline>
+            </Card>
+            <MarketNotice asset={asset} market={market} />
+            <Card>
+                <Facts
+                    facts={[
+                        [
+                            `Price of 1 ${assetCode}`,
+                            market.price ? formatRate(midRate(market.price)) : '…',
+                            { strong: true },
+                        ],
+                    ]}
+                />
+                <PriceChart assetCode={assetCode} />
+            </Card>
+        </Screen>
+    );
+}
+
+export function WalletsScreen() {
+    return (
+        <WithWallets {...FRAME}>
+            {({ wallets }, query) => <Wallets wallets={wallets} query={query} />}
+        </WithWallets>
+    );
+}

@@ -1,0 +1,75 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { BankAccountsScreen } from '../features/banks/BankAccountsScreen';
+import { BillsScreen } from '../features/bills/BillsScreen';
+import { IntentProvider } from '../features/confirm/IntentProvider';
+import { ChangePinScreen } from '../features/more/ChangePinScreen';
+import { ForgotPinScreen } from '../features/more/ForgotPinScreen';
+import { LimitsScreen } from '../features/more/LimitsScreen';
+import { ProfileScreen } from '../features/more/ProfileScreen';
+import { SecurityScreen } from '../features/more/SecurityScreen';
+import { ArrivalBanner } from '../features/notifications/ArrivalBanner';
+import { NotificationsScreen } from '../features/notifications/NotificationsScreen';
+import { NewRequestScreen } from '../features/requests/NewRequestScreen';
+import { RequestScreen } from '../features/requests/RequestScreen';
+import { RequestsScreen } from '../features/requests/RequestsScreen';
+import { SendScreen } from '../features/send/SendScreen';
+import { SupportScreen } from '../features/support/SupportScreen';
+import { TicketScreen } from '../features/support/TicketScreen';
+import { BuyScreen } from '../features/trade/BuyScreen';
+import { CalculatorScreen } from '../features/trade/CalculatorScreen';
+import { SellScreen } from '../features/trade/SellScreen';
+import { ResultScreen } from '../features/transactions/ResultScreen';
+import { TransactionScreen } from '../features/transactions/TransactionScreen';
+import { FundScreen } from '../features/wallets/FundScreen';
+import { ReceiveScreen } from '../features/wallets/ReceiveScreen';
+import { UserData } from '../providers/UserData';
+import { AppStack } from './AppStack';
+import { rootNavigation } from './rootNavigation';
+import { Tabs } from './Tabs';
+
+const SCREENS = {
+    Tabs,
+    BankAccounts: BankAccountsScreen,
+    Bills: BillsScreen,
+    Buy: BuyScreen,
+    Calculator: CalculatorScreen,
+    ChangePin: ChangePinScreen,
+    ForgotPin: ForgotPinScreen,
+    Fund: FundScreen,
+    Limits: LimitsScreen,
+    NewRequest: NewRequestScreen,
+    Notifications: NotificationsScreen,
+    Profile: ProfileScreen,
+    Receive: ReceiveScreen,
+    Request: RequestScreen,
+    Requests: RequestsScreen,
+    Result: ResultScreen,
+    Security: SecurityScreen,
+    Sell: SellScreen,
+    Send: SendScreen,
+    Support: SupportScreen,
+    Ticket: TicketScreen,
+    Transaction: TransactionScreen,
+};
+
+function Screens({ userId }) {
+    const client = useQueryClient();
+    // Screens stay mounted under the one in front, so moving about is when they catch up.
+    const refreshStale = () =>
+        client.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+    return (
+        <IntentProvider userId={userId}>
+            <AppStack ref={rootNavigation} screens={SCREENS} onStateChange={refreshStale}>
+                <ArrivalBanner />
+            </AppStack>
+        </IntentProvider>
+    );
+}
+
+export function SignedIn({ userId }) {
+    return (
+        <UserData userId={userId}>
+            <Screens userId={userId} />
+        </UserData>
+    );
+}

@@ -1,0 +1,3 @@
+export async function jpegPart(uri) {
+    return (await fetch(uri)).blob();
+}

@@ -1,0 +1,71 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useEffect, useState } from 'react';
+import { OFFLINE_ROOTS } from '../api/keys';
+import { useIsOnline } from '../stores/connection';
+import { currentSession } from '../stores/session';
+
+/** Raise it when the shape of a kept reply changes. The old cache is then read again from the API. */
+const CACHE_VERSION = '1';
+
+function createClient() {
+    const client = new QueryClient({
+        defaultOptions: {
+            queries: {
+                networkMode: 'always',
+                staleTime: 2000,
+                retry: (tries, error) => tries < 1 && !error.isRefusal,
+            },
+            // By default a mutation made offline waits, and is sent by itself when the signal returns.
+            mutations: { networkMode: 'always', retry: false },
+        },
+    });
+    for (const root of OFFLINE_ROOTS) client.setQueryDefaults([root], { gcTime: Infinity });
+    return client;
+}
+
+function createPersistOptions(userId) {
+    const isSignedIn = () => currentSession()?.userId === userId;
+    const storage = {
+        ...AsyncStorage,
+        setItem: async (key, value) => isSignedIn() && AsyncStorage.setItem(key, value),
+    };
+    return {
+        persister: createAsyncStoragePersister({ storage, key: `cache:${userId}` }),
+        maxAge: Infinity,
+        buster: CACHE_VERSION,
+        dehydrateOptions: {
+            shouldDehydrateMutation: () => false,
+            // Also a query whose last refresh failed: offline, that is every one of them.
+            shouldDehydrateQuery: ({ queryKey, state }) =>
+                state.data !== undefined && OFFLINE_ROOTS.includes(queryKey[0]),
+        },
+    };
+}
+
+/** One user's server data and offline cache. Both go when that user signs out. */
+export function UserData({ userId, children }) {
+    const [client] = useState(createClient);
+    const [persistOptions] = useState(() => createPersistOptions(userId));
+    const isOnline = useIsOnline();
+
+    useEffect(() => {
+        if (isOnline) client.invalidateQueries(undefined, { cancelRefetch: false });
+    }, [client, isOnline]);
+
+    useEffect(
+        () => () => {
+            client.clear();
+            if (currentSession()?.userId !== userId) persistOptions.persister.removeClient();
+        },
+        [client, persistOptions, userId],
+    );
+
+    return (
+        <PersistQueryClientProvider client={client} persistOptions={persistOptions}>
+            {children}
+        </PersistQueryClientProvider>
+    );
+}

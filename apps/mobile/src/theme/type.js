@@ -1,0 +1,25 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Platform } from 'react-native';
+
+export const FONT_FILES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
+
+// A browser shows text in the system's face while Inter is on its way.
+const FALLBACK = Platform.select({ web: ', system-ui, sans-serif', default: '' });
+
+function face(family, size, lineHeight, letterSpacing = 0) {
+    return { fontFamily: family + FALLBACK, fontSize: size, lineHeight, letterSpacing };
+}
+
+export const type = {
+    display: face('Inter_700Bold', 28, 34, -0.7),
+    title: face('Inter_700Bold', 22, 28, -0.4),
+    heading: face('Inter_600SemiBold', 17, 24, -0.2),
+    strong: face('Inter_600SemiBold', 15, 22, -0.1),
+    body: face('Inter_400Regular', 15, 22),
+    label: face('Inter_500Medium', 13, 18),
+    small: face('Inter_400Regular', 13, 18),
+    tiny: face('Inter_500Medium', 11, 16),
+};
