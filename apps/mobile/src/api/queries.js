@@ -21,4 +21,5 @@ export function usePages(queryKey, name, params, options) {
 // What several features read.
 export const useMe = () => useGet(keys.me, '/me');
 export const useLimits = () => useGet(keys.limits, '/limits');
-export const useWallets = () => useGet(keys.wallets, '/wallets', { refetchInterval: 30_000 });
+export const useWallets = (options) =>
+    useGet(keys.wallets, '/wallets', { refetchInterval: 30_000, ...options });

@@ -39,7 +39,11 @@ export function Composer({ text = '', onSend }) {
             />
             <Inline>
                 {photo && (
-                    <Image alt="The photo to send" source={{ uri: photo }} style={styles.preview} />
+                    <Image
+                        aria-label="The photo to send"
+                        source={{ uri: photo }}
+                        style={styles.preview}
+                    />
                 )}
                 {photo ? (
                     <IconButton label="Remove photo" icon={X} onPress={() => setPhoto(null)} />

@@ -29,7 +29,7 @@ function Photo({ url }) {
         <Loaded query={query}>
             {(uri) => (
                 <Image
-                    alt="Attached photo"
+                    aria-label="Attached photo"
                     source={{ uri }}
                     resizeMode="contain"
                     style={styles.photo}

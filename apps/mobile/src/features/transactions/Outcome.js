@@ -18,13 +18,17 @@ function headline(transaction) {
 }
 
 function Reversal({ transaction }) {
-    const { data: holdings, isFetching } = useWallets();
+    const {
+        data: holdings,
+        isFetchedAfterMount,
+        isError,
+    } = useWallets({ refetchOnMount: 'always' });
     const wallet = holdings?.wallets.find(({ assetCode }) => assetCode === transaction.assetCode);
     const balance =
         holdings &&
         (wallet ? formatCrypto(wallet.balance, wallet.assetCode) : formatNaira(holdings.nairaKobo));
     // Until it has been read again, the balance is the one from before the refund.
-    const now = balance && !isFetching ? ` Your balance is ${balance}.` : '';
+    const now = isFetchedAfterMount && !isError ? ` Your balance is ${balance}.` : '';
     return (
         <Notice tone="info" title={transaction.failureReason}>
             You were not charged.{now}
