@@ -297,21 +297,8 @@ test('before the PIN: a failing bank is pointed out, and a sale over the limit o
     stack,
 }) => {
     const user = await stack.newUser({ USDT: '500', bankCode: '057' });
-    const [{ id: bankAccountId }] = (await user.api('GET', '/bank-accounts')).bankAccounts;
     await stack.setPayouts('failed');
-    for (let sale = 0; sale < 5; sale++) {
-        const { id: quoteId } = await user.api('POST', '/quotes', {
-            assetCode: 'USDT',
-            side: 'sell',
-            cryptoAmount: '1',
-        });
-        await user.api(
-            'POST',
-            '/sell',
-            { quoteId, bankAccountId, pin: PIN },
-            { 'idempotency-key': quoteId },
-        );
-    }
+    for (let sale = 0; sale < 5; sale++) await user.sell('1', PIN);
     await expect.poll(() => user.balance()).toBe('500');
     await phone.signIn(user);
     await phone.tap('Sell');

@@ -49,18 +49,7 @@ test('an unsupported deposit and a stuck payout show under "Needs attention"', a
     const { address } = await user.api('GET', '/wallets/USDT/address');
     await stack.control('POST', '/deposits', { address, assetCode: 'USDC', amount: '77' });
     await stack.setPayouts('silent');
-    const [{ id: bankAccountId }] = (await user.api('GET', '/bank-accounts')).bankAccounts;
-    const { id: quoteId } = await user.api('POST', '/quotes', {
-        assetCode: 'USDT',
-        side: 'sell',
-        cryptoAmount: '10',
-    });
-    const { reference } = await user.api(
-        'POST',
-        '/sell',
-        { quoteId, bankAccountId, pin: PIN },
-        { 'idempotency-key': quoteId },
-    );
+    const { reference } = await user.sell('10', PIN);
     stack.clock.aheadMs = 11 * 60_000;
 
     await openConsole(page, stack);

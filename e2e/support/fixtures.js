@@ -54,12 +54,9 @@ async function startStack() {
             await user.receive(assetCode, amount);
         if (naira) await user.fund(naira);
         await sandbox.eventsDelivered();
-        const holdings = () => user.api('GET', '/wallets');
         return {
             ...user,
-            naira: async () => (await holdings()).nairaKobo,
-            balance: async (code = 'USDT') =>
-                (await holdings()).wallets.find(({ assetCode }) => assetCode === code).balance,
+            naira: async () => (await user.api('GET', '/wallets')).nairaKobo,
             sales: async () => (await user.api('GET', '/transactions?type=sell')).transactions,
         };
     }

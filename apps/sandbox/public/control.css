@@ -31,6 +31,7 @@ iframe {
 main {
     display: grid;
     flex: 1 1 280px;
+    min-width: 0;
     grid-template-columns: repeat(auto-fit, minmax(min(340px, 100%), 1fr));
     gap: 14px;
     max-width: 900px;

@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
@@ -8,6 +9,11 @@ import { X } from './icons';
 import { IconButton, Inline, Stack, Text } from './ui';
 
 // Kept out of the kit's index, so that the signed-out screens load without the gesture libraries.
+
+const OPENING = { duration: 220 };
+
+// A browser would scroll the sheet's container to a field that takes focus as it slides in.
+const CONTAINER = Platform.select({ web: { overflowX: 'clip', overflowY: 'clip' } });
 
 function Grip() {
     const styles = useStyles();
@@ -27,7 +33,10 @@ export function Sheet({ title, tall, onClose, children }) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const keyboardHeight = useKeyboardHeight();
+    const scroller = useRef(null);
     const dismiss = () => onClose?.();
+    // On a small phone the keyboard leaves too little room, and a short sheet's field is at its foot.
+    const showField = () => keyboardHeight > 0 && !tall && scroller.current?.scrollToEnd();
     return (
         <Modal
             aria-label={title}
@@ -44,6 +53,8 @@ export function Sheet({ title, tall, onClose, children }) {
                     onPress={dismiss}
                 />
                 <BottomSheet
+                    animationConfigs={OPENING}
+                    containerStyle={CONTAINER}
                     accessible={false}
                     accessibilityRole={null}
                     accessibilityLabel={null}
@@ -56,7 +67,11 @@ export function Sheet({ title, tall, onClose, children }) {
                     backgroundComponent={Backing}
                     onClose={dismiss}
                 >
-                    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                    <BottomSheetScrollView
+                        ref={scroller}
+                        keyboardShouldPersistTaps="handled"
+                        onContentSizeChange={showField}
+                    >
                         <Stack
                             style={[
                                 styles.content,

@@ -21,6 +21,7 @@ function Slot({ name, isCurrent, children, style, ...props }) {
                 tone={isCurrent ? 'good' : 'quiet'}
                 numberOfLines={1}
                 allowFontScaling={false}
+                style={styles.label}
             >
                 {name}
             </Text>
@@ -77,6 +78,7 @@ const useStyles = themedStyles((colors) => ({
         backgroundColor: colors.card,
     },
     slot: { flex: 1, alignItems: 'center', gap: space.xs, minWidth: 66, paddingTop: 6 },
+    label: { maxWidth: 80, letterSpacing: -0.2 },
     middle: { minWidth: 56, marginTop: -24 },
     marker: { width: 28, height: 3, borderRadius: radius.round },
     current: { backgroundColor: colors.mark },

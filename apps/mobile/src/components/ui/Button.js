@@ -49,7 +49,7 @@ const useStyles = themedStyles((colors) => ({
     button: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
     box: {
         minHeight: 52,
-        paddingHorizontal: space.md,
+        paddingHorizontal: space.lg,
         paddingVertical: space.xs,
         borderRadius: radius.md,
     },

@@ -35,9 +35,10 @@ export function Chips({ label, options, value, onChange }) {
 
 const useStyles = themedStyles((colors) => ({
     scroller: { flexGrow: 0, marginHorizontal: -space.xl, marginVertical: -space.xs },
-    chips: { flexDirection: 'row', gap: 6, paddingHorizontal: space.xl },
+    chips: { flexDirection: 'row', gap: 5, paddingHorizontal: space.xl },
     chip: {
-        paddingHorizontal: 14,
+        alignItems: 'center',
+        paddingHorizontal: 11,
         paddingVertical: space.sm,
         borderRadius: radius.round,
         borderWidth: 1,

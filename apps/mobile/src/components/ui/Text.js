@@ -9,11 +9,12 @@ export function Text({ variant = 'body', tone = 'text', center, figures, style, 
         <PlainText
             maxFontSizeMultiplier={2}
             style={[
-                type[variant],
+                styles[variant],
                 styles.text,
                 { color },
                 center && styles.center,
                 figures && styles.figures,
+                props.selectable && !figures && styles.literal,
                 style,
             ]}
             {...props}
@@ -22,6 +23,9 @@ export function Text({ variant = 'body', tone = 'text', center, figures, style, 
 }
 
 const styles = StyleSheet.create({
+    ...type,
+    // Inter would draw the x of an address such as 0x12 as a multiplication sign.
+    literal: { fontVariant: ['no-contextual'] },
     text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
     center: { textAlign: 'center' },
     figures: { fontVariant: ['tabular-nums'] },

@@ -61,7 +61,7 @@ const useStyles = themedStyles((colors) => ({
         flexGrow: 1,
         justifyContent: 'center',
         padding: space.xl,
-        backgroundColor: colors.tones.good.tint,
+        backgroundColor: colors.wash,
     },
     words: { padding: space.xl },
     pitch: { marginBottom: space.sm },

@@ -1,8 +1,9 @@
 import { isMoreThan, toNairaText } from '@crypto-naira/shared/amounts';
 import { formatCrypto, formatNaira, formatRate } from '@crypto-naira/shared/format';
 import { limitRefusal } from '@crypto-naira/shared/limits';
+import { useNavigation } from '@react-navigation/native';
 import { useLimits } from '../../api/queries';
-import { Button, Screen, Text } from '../../components/ui';
+import { Button, Notice, Screen, Text } from '../../components/ui';
 import { useIsOnline } from '../../stores/connection';
 import { ConfirmSheet } from '../confirm/ConfirmSheet';
 import { RefusalNotice } from '../confirm/RefusalNotice';
@@ -43,6 +44,19 @@ function Countdown({ countdown }) {
                 ? `Rate held for ${secondsLeft}s`
                 : 'This rate has run out. Confirm to get a new one.'}
         </Text>
+    );
+}
+
+function NothingToSell({ assetCode }) {
+    const { navigate } = useNavigation();
+    const actions = ['Receive', 'Buy'].map((route) => [
+        `${route} ${assetCode}`,
+        () => navigate(route, { assetCode }),
+    ]);
+    return (
+        <Notice tone="info" actions={actions}>
+            You have no {assetCode} to sell yet.
+        </Notice>
     );
 }
 
@@ -122,6 +136,7 @@ export function TradeForm({ side, holdings, start = {}, order, children }) {
         <Screen title={words.title} footer={footer}>
             <AssetChips wallets={holdings.wallets} chosen={wallet} onChange={changeAsset} />
             <MarketNotice asset={asset} market={amounts} />
+            {side === 'sell' && wallet.balance === '0' && <NothingToSell assetCode={assetCode} />}
             <AmountFields
                 side={side}
                 assetCode={assetCode}
