@@ -40,12 +40,23 @@ export function sandboxClient(apiUrl, railsUrl) {
             },
             async sell(cryptoAmount, pin) {
                 const [{ id: bankAccountId }] = (await api('GET', '/bank-accounts')).bankAccounts;
-                const { id: quoteId } = await api('POST', '/quotes', { assetCode: 'USDT', side: 'sell', cryptoAmount });
-                return api('POST', '/sell', { quoteId, bankAccountId, pin }, { 'idempotency-key': quoteId });
+                const { id: quoteId } = await api('POST', '/quotes', {
+                    assetCode: 'USDT',
+                    side: 'sell',
+                    cryptoAmount,
+                });
+                return api(
+                    'POST',
+                    '/sell',
+                    { quoteId, bankAccountId, pin },
+                    { 'idempotency-key': quoteId },
+                );
             },
             /** The transaction once it has ended, or after 10 seconds. */
             outcomeOf: ({ id }) => api('GET', `/transactions/${id}?wait=10`),
-            balance: async (code = 'USDT') => (await api('GET', '/wallets')).wallets.find(({ assetCode }) => assetCode === code).balance,
+            balance: async (code = 'USDT') =>
+                (await api('GET', '/wallets')).wallets.find(({ assetCode }) => assetCode === code)
+                    .balance,
             async fund(amount, more) {
                 const { virtualAccountNumber } = await api('GET', '/naira-account');
                 return control('POST', '/transfers', {

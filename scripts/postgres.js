@@ -21,6 +21,8 @@ function programFolder() {
     return dirname(initdb);
 }
 
+export const postgresProgram = (name) => join(programFolder(), name);
+
 /** PostgreSQL refuses to run as root. */
 async function serverUser() {
     if (process.getuid?.() !== 0) return {};
@@ -43,8 +45,7 @@ export async function startPostgres() {
     const user = await serverUser();
     if (user.uid) chownSync(home, user.uid, user.gid);
     const port = await freePort();
-    const tool = (name, ...words) =>
-        run(join(programFolder(), name), words, { ...user, cwd: home });
+    const tool = (name, ...words) => run(postgresProgram(name), words, { ...user, cwd: home });
     const options = `-p ${port} -k ${home} -c listen_addresses=127.0.0.1 -c shared_buffers=512MB -c max_connections=200`;
     const control = (...words) =>
         tool('pg_ctl', '-D', 'data', '-l', 'log', '-o', options, '-w', ...words);
@@ -65,7 +66,6 @@ export async function startPostgres() {
     await control('start');
     return {
         url: `postgres://postgres@127.0.0.1:${port}/postgres`,
-        tool,
         /** Ends the server as a crash would, and starts it again. */
         crash: () => control('restart', '-m', 'immediate'),
         async stop() {

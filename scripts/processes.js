@@ -1,13 +1,15 @@
 import { fork } from 'node:child_process';
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 
 export const CLI = new URL('../cli/crypto-naira.js', import.meta.url);
 
+/** Below the range that the system hands out, so that no outgoing connection takes it meanwhile. */
 export async function freePort() {
-    const server = createServer().listen(0, '127.0.0.1');
-    await once(server, 'listening');
-    const { port } = server.address();
+    const port = randomInt(12_000, 32_000);
+    const server = createServer().listen(port, '127.0.0.1');
+    if (!(await once(server, 'listening').catch(() => null))) return freePort();
     await once(server.close(), 'close');
     return port;
 }

@@ -1,14 +1,11 @@
 import { randomInt } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { test as base } from '@playwright/test';
 import { runTask } from '../../apps/api/src/admin/tasks.js';
 import { startServer } from '../../apps/api/src/server.js';
 import { readSettings } from '../../apps/api/src/settings.js';
 import { seedDemo } from '../../cli/demo.js';
-import { sandboxClient } from '../../cli/sandboxClient.js';
-import { CLI, freePort, startProcess } from '../../scripts/processes.js';
+import { CLI, startProcess } from '../../scripts/processes.js';
+import { clientFor, sandboxEnv } from '../../scripts/sandboxEnv.js';
 import { PASSWORD, PIN, phoneOn } from './phone.js';
 
 export { expect } from '@playwright/test';
@@ -17,20 +14,13 @@ export const newPhoneNumber = () => `+234803${randomInt(1_000_000, 9_999_999)}`;
 
 /** The real API and worker, with the sandbox in its own process. Only the API's clock can be moved. */
 async function startStack() {
-    const dataDir = mkdtempSync(join(tmpdir(), 'crypto-naira-e2e-'));
-    const env = {
-        MODE: 'sandbox',
-        DATA_DIR: dataDir,
-        PORT: `${await freePort()}`,
-        SANDBOX_PORT: `${await freePort()}`,
-        LOG_LEVEL: 'error',
-    };
+    const env = { ...(await sandboxEnv()), LOG_LEVEL: 'error' };
     const settings = readSettings(env);
     const rails = await startProcess(CLI, ['rails'], env);
     const clock = { aheadMs: 0 };
     const server = await startServer(settings, { now: () => new Date(Date.now() + clock.aheadMs) });
     await seedDemo(server.ctx, settings.railsUrl);
-    const sandbox = sandboxClient(settings.publicUrl, settings.railsUrl);
+    const sandbox = clientFor(env);
     const admin = (name, input = {}) =>
         runTask(server.ctx, { name, input, actor: 'operator test' });
 
@@ -76,7 +66,6 @@ async function startStack() {
         async stop() {
             await server.stop();
             await rails.stop();
-            rmSync(dataDir, { recursive: true });
         },
     };
 }

@@ -1,12 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { after, before, beforeEach } from 'node:test';
 import { Webhook } from 'standardwebhooks';
 import supertest from 'supertest';
-import { createDatabase } from '../../../../scripts/postgres.js';
+import { sandboxEnv } from '../../../../scripts/sandboxEnv.js';
 import { createSandboxApp } from '../../../sandbox/src/app.js';
 import { openWorld } from '../../../sandbox/src/world.js';
 import { reconcile } from '../../src/admin/reconcile.js';
@@ -28,23 +25,12 @@ process.env.TZ = 'America/Los_Angeles';
 const LOOPBACK = { host: '127.0.0.1', port: 0 };
 const urlOf = (server) => `http://127.0.0.1:${server.address().port}`;
 
-/** Settings for a new database: PGlite, or PostgreSQL when TEST_DATABASE_URL is set. */
-export async function freshEnvironment() {
-    const server = process.env.TEST_DATABASE_URL;
-    return {
-        MODE: 'sandbox',
-        DATA_DIR: mkdtempSync(join(tmpdir(), 'crypto-naira-test-')),
-        DATABASE_URL: server ? await createDatabase(server) : '',
-        RATE_LIMIT_PER_MINUTE: '1000000',
-    };
-}
-
 /**
  * The real API and the real sandbox, on loopback and on one clock that only tests move. No
  * background loop runs: `work()` does what is due.
  */
 export async function startStack(overrides = {}) {
-    const env = { ...(await freshEnvironment()), ...overrides };
+    const env = { ...(await sandboxEnv(process.env.TEST_DATABASE_URL)), ...overrides };
     const { railsToken, railsWebhookSecret, dataDir } = readSettings(env);
     let time = Date.parse('2027-03-01T09:00:00Z');
     const now = () => new Date(time);
@@ -115,7 +101,6 @@ export async function startStack(overrides = {}) {
             for (const server of [api, sandbox]) server.close().closeAllConnections();
             await ctx.close();
             world.close();
-            rmSync(dataDir, { recursive: true });
         },
     };
 }
