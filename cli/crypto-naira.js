@@ -27,10 +27,9 @@ function sandboxSettings(defaults) {
 /** Stops in order on the first signal, or when the process that forked this one is gone. */
 function runUntilStopped({ stop }) {
     let stopping;
-    for (const event of ['SIGINT', 'SIGTERM', 'disconnect']) {
-        process.on(event, () => (stopping ??= stop().then(() => process.exit())));
-    }
-    process.send?.('ready');
+    const end = () => (stopping ??= stop().then(() => process.exit()));
+    for (const event of ['SIGINT', 'SIGTERM', 'disconnect']) process.on(event, end);
+    process.send?.('ready', (isOrphan) => isOrphan && end());
 }
 
 const program = new Command('crypto-naira')

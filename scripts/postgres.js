@@ -1,4 +1,4 @@
-import { execFile } from 'node:child_process';
+import { execFile, spawnSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -39,7 +39,7 @@ export async function createDatabase(serverUrl) {
     return Object.assign(new URL(serverUrl), { pathname: name }).href;
 }
 
-/** A throwaway PostgreSQL on loopback, with fsync on. */
+/** A throwaway PostgreSQL on loopback, with fsync on. It goes when this process ends. */
 export async function startPostgres() {
     const home = mkdtempSync(join(tmpdir(), 'crypto-naira-pg-'));
     const user = await serverUser();
@@ -64,13 +64,17 @@ export async function startPostgres() {
         '--no-sync',
     );
     await control('start');
+    process.once('exit', () => {
+        spawnSync(postgresProgram('pg_ctl'), ['-D', 'data', 'stop', '-m', 'immediate'], {
+            ...user,
+            cwd: home,
+        });
+        rmSync(home, { recursive: true, force: true });
+    });
+    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));
     return {
         url: `postgres://postgres@127.0.0.1:${port}/postgres`,
         /** Ends the server as a crash would, and starts it again. */
         crash: () => control('restart', '-m', 'immediate'),
-        async stop() {
-            await control('stop', '-m', 'immediate');
-            rmSync(home, { recursive: true, force: true });
-        },
     };
 }

@@ -27,9 +27,13 @@ export async function startProcess(script, words, env) {
         exited.then(() => false),
     ]);
     if (!isReady) throw new Error(`${[script, ...words].join(' ')} did not start`);
+    // A failed test that never stops it must still be able to end.
+    child.unref();
+    child.channel.unref();
     return {
         pid: child.pid,
         async stop(signal = 'SIGTERM') {
+            child.ref();
             child.kill(signal);
             return (await exited)[0];
         },

@@ -3,10 +3,10 @@ import { spawnSync } from 'node:child_process';
 import { startPostgres } from './postgres.js';
 
 const postgres = await startPostgres();
-process.on('SIGINT', () => {});
+
 const { status } = spawnSync(process.execPath, process.argv.slice(2), {
     stdio: 'inherit',
     env: { ...process.env, TEST_DATABASE_URL: postgres.url },
 });
-await postgres.stop();
+
 process.exit(status ?? 1);

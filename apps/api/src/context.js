@@ -8,7 +8,7 @@ import { createRails } from './rails/client.js';
 export async function openContext(settings, { now = () => new Date(), log } = {}) {
     log ??= createLog(settings.logLevel);
     const database = await openDatabase(settings, log);
-    const jobs = await openJobQueue(database.pool, log);
+    const jobs = await database.alone(() => openJobQueue(database.pool, log));
     const rails = createRails(settings);
     return {
         settings,

@@ -5,7 +5,7 @@ import serveCompressed from 'express-static-gzip';
 const WEB_BUILD = fileURLToPath(new URL('../../web/dist', import.meta.url));
 const APP_BUILD = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
 
-function serveBuild(folder) {
+export function serveBuild(folder) {
     return serveCompressed(folder, {
         enableBrotli: true,
         orderPreference: ['br'],

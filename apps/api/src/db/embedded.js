@@ -45,6 +45,7 @@ export async function openEmbedded(dataDir) {
         pool,
         lock,
         signals: createLocalSignals(),
+        alone: (task) => task(),
         async close() {
             await pool.end();
             lock.close();

@@ -12,7 +12,7 @@ async function getMigrations() {
     return Object.fromEntries(files.map((file) => [file.replace('.sql', ''), migration(file)]));
 }
 
-/** Runs the migrations that are missing, in one transaction and under a database-wide lock. */
+/** Runs the migrations that are missing, in one transaction. */
 export async function migrate(db) {
     const migrator = new Migrator({ db: db.withoutPlugins(), provider: { getMigrations } });
     const { error } = await migrator.migrateToLatest();

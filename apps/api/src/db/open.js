@@ -35,7 +35,7 @@ export async function openDatabase(settings, log) {
         plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
     });
     try {
-        await migrate(db);
+        await engine.alone(() => migrate(db));
         await checkIdentity(db, settings);
     } catch (error) {
         await engine.close();

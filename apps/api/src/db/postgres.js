@@ -34,6 +34,17 @@ export async function openPostgres({ databaseUrl, databasePoolSize }, log) {
     return {
         pool,
         signals,
+        /** Runs a set-up task while no other process runs one. */
+        async alone(task) {
+            const holder = await pool.connect();
+            try {
+                await holder.query("select pg_advisory_lock(hashtext('crypto-naira set-up'))");
+                return await task();
+            } finally {
+                // Closing the connection frees the lock.
+                holder.release(true);
+            }
+        },
         async close() {
             await signals.close();
             await pool.end();
