@@ -1,3 +1,4 @@
+import { promisify } from 'node:util';
 import { Refusal } from '@crypto-naira/shared/refusal';
 import { z } from 'zod';
 import { notFound } from '../refusals.js';
@@ -8,7 +9,7 @@ import { addressOf } from './rateLimit.js';
  *
  *   method, path, summary
  *   access    'public' needs no sign-in. 'token' leaves checking the sign-in to the handler.
- *   before    Express middleware to run after the access check
+ *   before    an Express middleware to run after the access check
  *   headers, query, body, reply    zod schemas
  *   handle    (ctx, {auth, params, headers, query, body, address, req, res}) => the reply, or none for 204
  */
@@ -33,13 +34,12 @@ function checkParams({ id, ...codes }) {
 /** `checkAccess(req, access)` throws for a caller who may not use the route. */
 export function mountRoutes(router, ctx, routes, checkAccess) {
     for (const route of routes) {
-        async function admit(req, _res, next) {
-            await checkAccess(req, route.access);
-            next();
-        }
+        const before = route.before && promisify(route.before);
 
-        async function respond(req, res) {
+        router[route.method](route.path, async (req, res) => {
+            if (route.access !== 'public') await checkAccess(req, route.access);
             checkParams(req.params);
+            if (before) await before(req, res);
             const reply = await route.handle(ctx, {
                 auth: req.auth,
                 params: req.params,
@@ -53,9 +53,6 @@ export function mountRoutes(router, ctx, routes, checkAccess) {
             if (res.headersSent) return;
             if (reply === undefined) res.status(204).end();
             else res.json(reply);
-        }
-
-        const guards = route.access === 'public' ? [] : [admit];
-        router[route.method](route.path, ...guards, route.before ?? [], respond);
+        });
     }
 }

@@ -12,7 +12,8 @@ function newReference() {
 }
 
 /** A transaction's row, ready for recordChanges. Every timeline starts at pending. */
-export function newTransaction(at, fields) {
+export function newTransaction(now, fields) {
+    const at = now.toISOString();
     const statuses = fields.status === 'pending' ? ['pending'] : ['pending', fields.status];
     return {
         id: randomUUID(),

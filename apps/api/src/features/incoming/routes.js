@@ -23,7 +23,7 @@ export const railsEventRoute = {
     path: '/rails/events',
     access: 'public',
     summary: 'Take a `{type, data}` event from the rails, signed by the Standard Webhooks scheme',
-    before: [express.text({ type: () => true, limit: '64kb' })],
+    before: express.text({ type: () => true, limit: '64kb' }),
     async handle(ctx, { req: { body = '', headers } }) {
         const { type, data } = parseInput(
             envelope,

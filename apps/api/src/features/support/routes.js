@@ -5,7 +5,7 @@ import { Ticket, list, nextPage } from '../../replies.js';
 import { readUpload, sendImage } from './images.js';
 import { listTickets, openTicket, readThread, replyAsUser } from './tickets.js';
 
-const withImage = { method: 'post', before: [readUpload], upload: 'image', reply: Ticket };
+const withImage = { method: 'post', before: readUpload, upload: 'image', reply: Ticket };
 
 export const supportRoutes = [
     {
