@@ -249,6 +249,7 @@ describe('paying', () => {
             seen,
             Array.from({ length: 45 }, (_, place) => 45 - place),
         );
+        assert.equal((await user.get('/transactions?type&status=&page=')).transactions.length, 20);
         assertRefused(await user.call('get', '/transactions?page=x'), 400, 'INVALID_INPUT');
     });
 

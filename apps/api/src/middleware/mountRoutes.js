@@ -24,6 +24,11 @@ export function parseInput(schema, input) {
     throw new Refusal('INVALID_INPUT', Object.values(fields)[0], { fields });
 }
 
+/** `?type=&status=` asks for no filter. */
+function withoutBlanks(query) {
+    return Object.fromEntries(Object.entries(query).filter(([name, value]) => value !== ''));
+}
+
 function checkParams({ id, ...codes }) {
     const isValid =
         (id === undefined || UUID.safeParse(id).success) &&
@@ -44,7 +49,7 @@ export function mountRoutes(router, ctx, routes, checkAccess) {
                 auth: req.auth,
                 params: req.params,
                 headers: route.headers && parseInput(route.headers, req.headers),
-                query: route.query && parseInput(route.query, req.query),
+                query: route.query && parseInput(route.query, withoutBlanks(req.query)),
                 body: route.body && parseInput(route.body, req.body),
                 address: () => addressOf(req),
                 req,

@@ -1,6 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { plain } from '@crypto-naira/shared/amounts';
 import { sql } from 'kysely';
+import { findRow } from '../db/findRow.js';
 
 // No I, L, O or U, so that a reference survives being read out.
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -49,11 +50,7 @@ export function advance(db, at, transaction, statuses, fields = {}) {
 }
 
 export function findTransaction(db, where) {
-    return db
-        .selectFrom('transactions')
-        .selectAll()
-        .where((is) => is.and(where))
-        .executeTakeFirst();
+    return findRow(db, 'transactions', where);
 }
 
 /** A sale, a bank transfer or a bill. */

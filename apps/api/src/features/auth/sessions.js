@@ -1,3 +1,4 @@
+import { findRow } from '../../db/findRow.js';
 import { signedOut } from '../../refusals.js';
 import { digest, randomToken } from '../../secrets.js';
 import { DAY, plus } from '../../time.js';
@@ -37,7 +38,7 @@ export async function startSession(ctx, db, userId) {
 }
 
 export function findSession(db, id) {
-    return db.selectFrom('sessions').selectAll().where('id', '=', id).executeTakeFirst();
+    return findRow(db, 'sessions', { id });
 }
 
 /** A token works until its successor is first used, so a lost reply signs no one out. */

@@ -1,5 +1,6 @@
 import { formatNaira } from '@crypto-naira/shared/format';
 import { invalidField } from '@crypto-naira/shared/refusal';
+import { findRow } from '../../db/findRow.js';
 import { recordChanges } from '../../db/changes.js';
 import { findTransaction, isPaidByRails } from '../../money/records.js';
 import { SETTLEMENT_DUE, promptCheck } from '../../money/settlementQueue.js';
@@ -12,11 +13,7 @@ import { audited } from './auditLog.js';
 
 export function setTier(ctx, actor, userId, tier) {
     return audited(ctx, actor, async (trx, at) => {
-        const limits = await trx
-            .selectFrom('limits')
-            .selectAll()
-            .where('tier', '=', tier)
-            .executeTakeFirst();
+        const limits = await findRow(trx, 'limits', { tier });
         if (!limits) throw invalidField('tier', `There is no tier ${tier}.`);
         found(await updateUser(trx, userId, { tier }), 'user');
         const body = `You can now move ${formatNaira(limits.perTxKobo)} at a time and ${formatNaira(limits.dailyKobo)} a day.`;

@@ -1,5 +1,6 @@
 import { Refusal } from '@crypto-naira/shared/refusal';
 import { parse } from 'cookie';
+import { findRow } from '../../db/findRow.js';
 import { signedOut } from '../../refusals.js';
 import { digest, isSameSecret, randomToken } from '../../secrets.js';
 import { HOUR, plus } from '../../time.js';
@@ -25,11 +26,7 @@ export function removeAgent(db, email) {
 }
 
 export async function signInAgent(ctx, { email, password }, address, res) {
-    const agent = await ctx.db
-        .selectFrom('agents')
-        .selectAll()
-        .where('email', '=', email)
-        .executeTakeFirst();
+    const agent = await findRow(ctx.db, 'agents', { email });
     await provePassword(ctx, {
         passwordHash: agent?.passwordHash,
         password,

@@ -1,3 +1,4 @@
+import { findRow } from '../../db/findRow.js';
 import { findUser } from '../users/queries.js';
 
 // Where money comes in. Each is asked of the rails on first use, and then kept.
@@ -8,12 +9,7 @@ function matchKeyOf(address) {
 }
 
 async function findOrAsk(db, table, owner, ask) {
-    const find = () =>
-        db
-            .selectFrom(table)
-            .selectAll()
-            .where((is) => is.and(owner))
-            .executeTakeFirst();
+    const find = () => findRow(db, table, owner);
     const kept = await find();
     if (kept) return kept;
     const row = { ...owner, ...(await ask()) };
@@ -57,9 +53,5 @@ export async function findAddressOwner(db, address, network) {
 }
 
 export function findVirtualAccount(db, accountNumber) {
-    return db
-        .selectFrom('virtualAccounts')
-        .selectAll()
-        .where('accountNumber', '=', accountNumber)
-        .executeTakeFirst();
+    return findRow(db, 'virtualAccounts', { accountNumber });
 }

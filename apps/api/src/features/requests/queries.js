@@ -1,3 +1,4 @@
+import { findRow } from '../../db/findRow.js';
 import { readPage } from '../../db/paging.js';
 import { found } from '../../refusals.js';
 import { statusOf } from './state.js';
@@ -27,7 +28,7 @@ export function findSharedRequest(db, shareCode) {
 
 /** The request's row. Its requester's lock, which the caller holds, keeps it still. */
 export function findRequest(trx, id) {
-    return trx.selectFrom('paymentRequests').selectAll().where('id', '=', id).executeTakeFirst();
+    return findRow(trx, 'paymentRequests', { id });
 }
 
 export async function listRequests(ctx, userId, { box, page }) {

@@ -1,6 +1,7 @@
 import { Refusal, invalidField } from '@crypto-naira/shared/refusal';
 import { MAX_IMAGE_BYTES } from '@crypto-naira/shared/schemas/support';
 import multer from 'multer';
+import { findRow } from '../../db/findRow.js';
 import { found } from '../../refusals.js';
 
 const MAX_PIXELS = 64_000_000;
@@ -51,11 +52,7 @@ export async function cleanImage(bytes) {
 }
 
 export async function sendImage(db, res, where) {
-    const image = await db
-        .selectFrom('images')
-        .select('jpeg')
-        .where((is) => is.and(where))
-        .executeTakeFirst();
+    const image = await findRow(db, 'images', where);
     const { jpeg } = found(image, 'image');
     res.type('jpeg').send(jpeg);
 }

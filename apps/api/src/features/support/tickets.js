@@ -1,3 +1,4 @@
+import { findRow } from '../../db/findRow.js';
 import { recordChanges } from '../../db/changes.js';
 import { readPage } from '../../db/paging.js';
 import { findTransaction } from '../../money/records.js';
@@ -13,11 +14,7 @@ export function ticketView({ seq, ...ticket }) {
 }
 
 export async function findTicket(db, where) {
-    const ticket = await db
-        .selectFrom('tickets')
-        .selectAll()
-        .where((is) => is.and(where))
-        .executeTakeFirst();
+    const ticket = await findRow(db, 'tickets', where);
     return found(ticket, 'ticket');
 }
 

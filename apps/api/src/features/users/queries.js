@@ -2,13 +2,10 @@ import { lagosDayEnd, lagosDayStart } from '@crypto-naira/shared/lagosTime';
 import { DAILY_LIMIT_TYPES, leftTodayKobo } from '@crypto-naira/shared/limits';
 import { Refusal } from '@crypto-naira/shared/refusal';
 import { sql } from 'kysely';
+import { findRow } from '../../db/findRow.js';
 
 export function findUser(db, where) {
-    return db
-        .selectFrom('users')
-        .selectAll()
-        .where((is) => is.and(where))
-        .executeTakeFirst();
+    return findRow(db, 'users', where);
 }
 
 export function updateUser(db, id, fields) {
