@@ -26,7 +26,7 @@ export function parseInput(schema, input) {
 
 /** `?type=&status=` asks for no filter. */
 function withoutBlanks(query) {
-    return Object.fromEntries(Object.entries(query).filter(([name, value]) => value !== ''));
+    return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 }
 
 function checkParams({ id, ...codes }) {
