@@ -193,6 +193,8 @@ for (const [look, options] of Object.entries(LOOKS)) {
             await inspect('web-pay');
             await page.goto(stack.controlUrl);
             await inspect('web-control');
+            await page.goto(`${stack.appUrl}/console`);
+            await inspect('web-sign-in');
             await openConsole(page, stack);
             await expect(page.getByRole('heading', { name: 'Tickets' })).toBeVisible();
             for (const path of [

@@ -116,7 +116,12 @@ export function TradeForm({ side, holdings, start = {}, order, children }) {
                 refusal={obstacle ?? quoteError ?? confirm.refusal}
                 offers={offers.filter(Boolean)}
             />
-            {quote && !obstacle && <Countdown countdown={quote.countdown} />}
+            {quote && !obstacle && order && <Countdown countdown={quote.countdown} />}
+            {quote && !obstacle && !order && (
+                <Text variant="label" tone="quiet" center>
+                    Save a bank account to continue.
+                </Text>
+            )}
             <Button
                 label="Confirm"
                 busy={isTradable && Boolean(trade) && !quote && !quoteError && !obstacle}
