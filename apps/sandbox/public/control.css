@@ -161,9 +161,19 @@ li button {
 .error {
     color: #b91c1c;
 }
-@media (min-width: 760px) {
+@media (min-width: 800px) {
+    body {
+        flex-wrap: nowrap;
+        height: 100vh;
+        overflow: clip;
+    }
     .phone {
-        position: sticky;
-        top: 20px;
+        flex: none;
+        height: min(100%, 864px);
+    }
+    main {
+        max-height: 100%;
+        overflow-y: auto;
+        grid-auto-rows: max-content;
     }
 }

@@ -4,6 +4,7 @@ const MODES = {
     silent: 'silent',
     slow: 'slow (20 seconds)',
     'lost-reply': 'lost reply',
+    timeout: 'timeout',
     outage: 'outage',
     'returned-later': 'returned after 20 seconds',
     mixed: 'one in five faulty',

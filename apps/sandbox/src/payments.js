@@ -5,7 +5,7 @@ import { newSessionId, randomDigits } from './digits.js';
  * How the bank or biller treats a new payment:
  *   status   what it is at first, or nothing if the call never arrives
  *   later    what it becomes after the switch's delay, with an event
- *   reply    'lost' drops the connection, and 'error' answers 503
+ *   reply    'lost' drops the connection, 'never' leaves it hanging, and 'error' answers 503
  */
 export const BEHAVIOURS = {
     completed: { status: 'paid' },
@@ -13,6 +13,7 @@ export const BEHAVIOURS = {
     silent: { status: 'pending' },
     slow: { status: 'pending', later: 'paid' },
     'lost-reply': { status: 'paid', reply: 'lost' },
+    timeout: { status: 'paid', reply: 'never' },
     outage: { reply: 'error' },
     'returned-later': { status: 'paid', later: 'returned' },
 };

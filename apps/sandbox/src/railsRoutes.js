@@ -34,6 +34,7 @@ function replyOr404(res, body) {
 }
 
 function answer(res, { payment, reply }) {
+    if (reply === 'never') return;
     if (reply === 'lost') return res.destroy();
     if (reply === 'error') return res.status(503).json({ message: 'The bank is down.' });
     const { status, reason, sessionId, token } = payment ?? {};

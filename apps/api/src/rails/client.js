@@ -28,6 +28,9 @@ export function createRails({ railsUrl, railsToken, mode }) {
     };
 
     async function call(method, route, schema, { body, query, orNull = false } = {}) {
+        // AbortSignal.timeout would keep each finished call in memory for its whole 10 seconds.
+        const giveUp = new AbortController();
+        const timer = setTimeout(() => giveUp.abort(new Error('timed out')), RAILS_TIMEOUT_MS);
         try {
             const reply = await request(railsUrl + route, {
                 method,
@@ -35,7 +38,7 @@ export function createRails({ railsUrl, railsToken, mode }) {
                 query,
                 dispatcher,
                 body: body && JSON.stringify(body),
-                signal: AbortSignal.timeout(RAILS_TIMEOUT_MS),
+                signal: giveUp.signal,
             });
             const succeeded = reply.statusCode >= 200 && reply.statusCode < 300;
             if (succeeded && schema) return schema.parse(await reply.body.json());
@@ -44,6 +47,8 @@ export function createRails({ railsUrl, railsToken, mode }) {
             throw new Error(`${method} /${route.split('/')[1]} answered ${reply.statusCode}`);
         } catch (cause) {
             throw new RailsError(cause);
+        } finally {
+            clearTimeout(timer);
         }
     }
 

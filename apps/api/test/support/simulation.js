@@ -9,6 +9,8 @@ import { newUser } from './users.js';
 
 const USERS = 4;
 const START = { USDT: '200', kobo: 5_000_000 };
+// A timeout takes 10 real seconds, and reaches the API as a lost reply does.
+const RAILS_MODES = Object.keys(BEHAVIOURS).filter((mode) => mode !== 'timeout');
 const RAILS_SAY = { completed: ['paid'], reversed: ['failed', 'returned'] };
 
 /** Each gives a function that submits one intent, however often it is called. */
@@ -63,7 +65,7 @@ const intent = fc.record({
 /** A scenario is a list of steps. In each, users act at once and then the world takes a turn. */
 export const scenarios = fc.array(
     fc.record({
-        rails: fc.constantFrom(...Object.keys(BEHAVIOURS)),
+        rails: fc.constantFrom(...RAILS_MODES),
         intents: fc.array(intent, { minLength: 1, maxLength: 4 }),
         worker: fc.constantFrom('runs', 'runs', 'runs', 'sleeps', 'dies'),
         jumpMs: fc.constantFrom(0, 2 * SECOND, 31 * SECOND, 11 * MINUTE, 25 * HOUR),
