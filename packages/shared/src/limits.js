@@ -17,7 +17,7 @@ export function leftTodayKobo({ dailyKobo, usedTodayKobo }) {
 }
 
 /** The largest transaction of this type that the limits allow now. */
-export function mostAllowedKobo(type, limits) {
+function mostAllowedKobo(type, limits) {
     return DAILY_LIMIT_TYPES.includes(type)
         ? Math.min(limits.perTxKobo, leftTodayKobo(limits))
         : limits.perTxKobo;

@@ -12,7 +12,7 @@ const LENGTH_PROBLEMS = {
 };
 
 /** A phone number of any country, to E.164. Nigeria is assumed without a country code. */
-export function parsePhone(typed) {
+function parsePhone(typed) {
     const text = visibleText(typed).replace(/^00(?=[1-8])/, '+');
     const phone = parsePhoneNumberFromString(text, {
         defaultCountry: HOME_COUNTRY,

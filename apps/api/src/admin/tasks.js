@@ -19,7 +19,7 @@ function trading(paused, verb) {
 }
 
 /** The operator's tasks. Each is `(ctx, actor, input) => {lines, failed?}`. */
-export const TASKS = {
+const TASKS = {
     async 'add-agent'(ctx, actor, { email, name = email, password }) {
         const chosen = password ?? randomToken(12);
         await audited(ctx, actor, async (trx) => {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Notice } from '../../components/ui';
 import { RAISE_LIMIT } from '../support/drafts';
 
-export const isOverLimit = (refusal) => Boolean(refusal?.code?.endsWith('_LIMIT'));
+const isOverLimit = (refusal) => Boolean(refusal?.code?.endsWith('_LIMIT'));
 
 /** Why a payment cannot go ahead, with the way out. `offers` are more `[label, onPress]` pairs. */
 export function RefusalNotice({ refusal, offers = [] }) {

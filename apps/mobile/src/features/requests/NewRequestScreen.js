@@ -8,7 +8,7 @@ import { keys } from '../../api/keys';
 import { FormError, FormField, NairaField, useFormControl } from '../../components/Form';
 import { Button, Chips, Screen } from '../../components/ui';
 import { useApiForm } from '../../hooks/useApiForm';
-import { DateField } from '../../platform/DateField';
+import { DateField } from '../../components/DateField';
 import { useIsOnline } from '../../stores/connection';
 import { UserField, useUserLookup } from '../send/UserField';
 

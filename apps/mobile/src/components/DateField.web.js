@@ -1,4 +1,4 @@
-import { Labelled } from '../components/ui';
+import { Labelled } from './ui';
 import { radius, type, useColors } from '../theme';
 
 export function DateField({ label, value, earliest, error, onChange }) {

@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { formatLagosDate } from '@crypto-naira/shared/lagosTime';
-import { Button, ChoiceField } from '../components/ui';
+import { Button, ChoiceField } from './ui';
 
 /** An optional date from `earliest` on. Dates are 'YYYY-MM-DD'. */
 export function DateField({ label, value, earliest, error, onChange }) {
