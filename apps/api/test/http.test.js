@@ -29,6 +29,13 @@ test('what cannot be read gets a clear refusal', async () => {
     ]) {
         assertRefused(await user.call('post', '/tickets', body, JSON_TYPE), 400, 'INVALID_INPUT');
     }
+    for (const since of ['0000-01-01T00:00:00Z', '2027-01-01T00:00:00%2B99:99']) {
+        assertRefused(
+            await user.call('get', `/notifications?since=${since}`),
+            400,
+            'INVALID_INPUT',
+        );
+    }
     assertRefused(await user.post('/tickets', { text: 'x'.repeat(70_000) }), 413, 'TOO_LARGE');
     for (const path of [
         '/transactions/1',

@@ -5,6 +5,7 @@ import { Notification, count, list, nextPage, time } from '../../replies.js';
 
 /** The badge says "99+" from here on, so no more are counted. */
 const MAX_COUNTED = 100;
+const SINCE_RULE = 'Give since as an ISO 8601 time, from 1970 on.';
 
 async function countUnread(db, userId) {
     const unread = db
@@ -57,7 +58,8 @@ export const notificationRoutes = [
         query: z.object({
             since: z
                 .string()
-                .datetime({ offset: true, message: 'Give since as an ISO 8601 time.' })
+                .datetime({ offset: true, message: SINCE_RULE })
+                .refine((since) => Date.parse(since) >= 0, SINCE_RULE)
                 .optional(),
             page: pageField,
         }),
