@@ -30,6 +30,10 @@ export function transactionTitle(transaction) {
     return TITLES[transaction.type](transaction);
 }
 
+export function reversalTitle({ type }) {
+    return type === 'sell' ? 'Your crypto is back' : 'Your money is back';
+}
+
 /** What an outward transaction took from the wallet, which is what a reversal gives back. */
 export function formatDebit({ type, cryptoAmount, assetCode, nairaKobo }) {
     return type === 'sell' ? formatCrypto(cryptoAmount, assetCode) : formatNaira(nairaKobo);

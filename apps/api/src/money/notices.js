@@ -1,5 +1,5 @@
 import { formatCrypto, formatNaira, formatPowerToken } from '@crypto-naira/shared/format';
-import { formatDebit } from '@crypto-naira/shared/transactions';
+import { formatDebit, reversalTitle } from '@crypto-naira/shared/transactions';
 import { railsAmountKobo } from './records.js';
 
 // What users are told about their transactions.
@@ -18,10 +18,9 @@ export function paidNotice(transaction) {
 }
 
 export function reversedNotice(transaction) {
-    const { type, counterparty, reference } = transaction;
-    const title = type === 'sell' ? 'Your crypto is back' : 'Your money is back';
+    const { counterparty, reference } = transaction;
     const body = `The payment to ${counterparty} did not go through, so ${formatDebit(transaction)} is back in your wallet. Ref ${reference}.`;
-    return notice(transaction, title, body);
+    return notice(transaction, reversalTitle(transaction), body);
 }
 
 export function boughtNotice(transaction) {

@@ -1,5 +1,6 @@
 import { HOUSE, move, posting, walletOf } from '../../ledger/postings.js';
 import { boughtNotice } from '../../money/notices.js';
+import { railsAmountKobo } from '../../money/records.js';
 import { found } from '../../refusals.js';
 import { payoutFields } from '../banks/lookup.js';
 import { acceptQuote, withFreshQuote } from './quotes.js';
@@ -13,7 +14,7 @@ export const sell = {
         const sale = create({ ...trade, ...payoutFields(bank, { rateNgn: quote.rateNgn }) });
         const moves = [
             move(walletOf(user.id), HOUSE.trading, trade.cryptoAmount, trade.assetCode),
-            move(HOUSE.trading, HOUSE.inTransit, trade.nairaKobo - trade.feeKobo),
+            move(HOUSE.trading, HOUSE.inTransit, railsAmountKobo(sale)),
             move(HOUSE.trading, HOUSE.fees, trade.feeKobo),
         ];
         return { transactions: [sale], postings: [posting(sale.id, 'open', moves)] };

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { plain } from '@crypto-naira/shared/amounts';
 import { QUOTE_LIFE_MS, midRate, priceTrade } from '@crypto-naira/shared/pricing';
 import { Refusal, invalidField } from '@crypto-naira/shared/refusal';
+import { railsAmountKobo } from '../../money/records.js';
 import { found } from '../../refusals.js';
 import { plus } from '../../time.js';
 import { checkTradable, findMarket } from '../prices/market.js';
@@ -42,11 +43,12 @@ export function acceptQuote(quote, side, now) {
 /** Puts a fresh quote, for the amount that the user typed, into a QUOTE_EXPIRED refusal. */
 export async function withFreshQuote(ctx, userId, refusal) {
     if (refusal.code !== 'QUOTE_EXPIRED') return refusal;
-    const { assetCode, side, typedField, cryptoAmount, nairaKobo, feeKobo } = refusal.details.quote;
+    const expired = refusal.details.quote;
+    const { assetCode, side, typedField, cryptoAmount, nairaKobo } = expired;
     const amounts = {
         cryptoAmount: plain(cryptoAmount),
         nairaKobo,
-        payoutKobo: nairaKobo - feeKobo,
+        payoutKobo: railsAmountKobo(expired),
     };
     const quote = await createQuote(ctx, userId, {
         assetCode,

@@ -1,5 +1,5 @@
 import { formatCrypto, formatNaira, formatPowerToken } from '@crypto-naira/shared/format';
-import { formatDebit, transactionTitle } from '@crypto-naira/shared/transactions';
+import { formatDebit, reversalTitle, transactionTitle } from '@crypto-naira/shared/transactions';
 import { useWallets } from '../../api/queries';
 import { CopyButton } from '../../components/CopyButton';
 import { CircleAlert, CircleCheck, Clock, RotateCcw } from '../../components/icons';
@@ -10,9 +10,8 @@ import { STATUSES, mainAmount } from './describe';
 const ICONS = { pending: Clock, completed: CircleCheck, failed: CircleAlert, reversed: RotateCcw };
 
 function headline(transaction) {
-    const { status, type, bank, bill } = transaction;
-    if (status === 'reversed')
-        return type === 'sell' ? 'Your crypto is back' : 'Your money is back';
+    const { status, bank, bill } = transaction;
+    if (status === 'reversed') return reversalTitle(transaction);
     if (!(bank ?? bill)) return transactionTitle(transaction);
     return status === 'completed' ? 'Paid' : 'On its way';
 }
