@@ -11,7 +11,7 @@ export default defineConfig([
             'apps/mobile/**',
             'apps/web/src/**',
             'apps/sandbox/public/**',
-            'packages/*/src/**',
+            'packages/shared/src/**',
         ],
         languageOptions: { globals: globals.node },
     },

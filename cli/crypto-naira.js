@@ -1,8 +1,9 @@
 #!/usr/bin/env node
+import { SetupError } from '@crypto-naira/service/setupError';
+import { runUntilStopped } from '@crypto-naira/service/shutdown';
 import { Refusal } from '@crypto-naira/shared/refusal';
 import { Command } from 'commander';
 import { readSettings } from '../apps/api/src/settings.js';
-import { SetupError } from '../apps/api/src/setupError.js';
 import { adminCommand } from './admin.js';
 
 const SETTINGS_HELP = `
@@ -22,14 +23,6 @@ function sandboxSettings(defaults) {
         );
     }
     return readSettings({ ...defaults, ...process.env, MODE: 'sandbox' });
-}
-
-/** Stops in order on the first signal, or when the process that forked this one is gone. */
-function runUntilStopped({ stop }) {
-    let stopping;
-    const end = () => (stopping ??= stop().then(() => process.exit()));
-    for (const event of ['SIGINT', 'SIGTERM', 'disconnect']) process.on(event, end);
-    process.send?.('ready', (isOrphan) => isOrphan && end());
 }
 
 const program = new Command('crypto-naira')

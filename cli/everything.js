@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { localUrl } from '@crypto-naira/service/settings';
 import { startServer } from '../apps/api/src/server.js';
-import { localUrl } from '../apps/api/src/settings.js';
 import { seedDemo } from './demo.js';
 
 /** Runs the API and the worker here, and the rails in a process of their own. */

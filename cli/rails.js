@@ -1,10 +1,10 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { lockDirectory } from '../apps/api/src/db/directoryLock.js';
-import { repeat } from '../apps/api/src/jobs/repeat.js';
-import { listen } from '../apps/api/src/listen.js';
-import { localUrl } from '../apps/api/src/settings.js';
-import { SetupError } from '../apps/api/src/setupError.js';
+import { lockDirectory } from '@crypto-naira/service/db/directoryLock';
+import { listen } from '@crypto-naira/service/listen';
+import { repeat } from '@crypto-naira/service/repeat';
+import { localUrl } from '@crypto-naira/service/settings';
+import { SetupError } from '@crypto-naira/service/setupError';
 import { createSandboxApp } from '../apps/sandbox/src/app.js';
 import { openWorld } from '../apps/sandbox/src/world.js';
 

@@ -53,7 +53,7 @@ test('the whole sandbox keeps its data through a kill, and finishes a pending sa
     await user.api('GET', `/transactions/${pending.id}?wait=1`);
 
     await assertOneLine([], env, /already running/);
-    if (!env.DATABASE_URL) await assertOneLine(['api'], env, /in use by another running API/);
+    if (!env.DATABASE_URL) await assertOneLine(['api'], env, /in use by another running server/);
     assert.match(
         (await runCli(['admin', 'set-tier', 'DEMO@example.com', '1'], env)).output,
         /is on tier 1/,

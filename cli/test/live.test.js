@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { createServer, request } from 'node:http';
 import { after, before, describe, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { sandboxSecrets } from '../../apps/api/src/sandboxSecrets.js';
+import { sandboxSecrets } from '@crypto-naira/service/sandboxSecrets';
 import { createDatabase, postgresProgram } from '../../scripts/postgres.js';
 import { CLI, freePort, runCli, startProcess } from '../../scripts/processes.js';
 import { clientFor, sandboxEnv, urlAt } from '../../scripts/sandboxEnv.js';

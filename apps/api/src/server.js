@@ -1,22 +1,13 @@
-import { once } from 'node:events';
-import { acceptCommands } from './admin/relay.js';
+import { acceptTasks } from '@crypto-naira/service/db/relay';
+import { listen } from '@crypto-naira/service/listen';
+import { repeat } from '@crypto-naira/service/repeat';
+import { drain } from '@crypto-naira/service/shutdown';
+import { SECOND } from '@crypto-naira/service/time';
+import { runTask } from './admin/tasks.js';
 import { createApp } from './app.js';
 import { openContext } from './context.js';
 import { readPriceFeed } from './features/prices/feed.js';
-import { repeat } from './jobs/repeat.js';
 import { startWorker } from './jobs/worker.js';
-import { listen } from './listen.js';
-import { SECOND } from './time.js';
-
-/** Lets requests in progress finish, and closes each connection as it falls idle. */
-async function drain(server) {
-    server.prependListener('request', (_req, res) => res.setHeader('Connection', 'close'));
-    const closing = setInterval(() => server.closeIdleConnections(), 50);
-    const deadline = setTimeout(() => server.closeAllConnections(), 15 * SECOND);
-    await once(server.close(), 'close');
-    clearInterval(closing);
-    clearTimeout(deadline);
-}
 
 /** Runs the API, the worker or both, as ROLE says. Returns `{ctx, server, stop}`. */
 export async function startServer(settings, overrides) {
@@ -43,7 +34,7 @@ export async function startServer(settings, overrides) {
         throw error;
     }
     if (settings.role !== 'api') worker = startWorker(ctx);
-    if (ctx.database.lock) acceptCommands(ctx);
+    acceptTasks(ctx.database, settings.jwtSecret, (task) => runTask(ctx, task));
     const { mode, role, host } = settings;
     ctx.log.info({ mode, role, host, port: server?.address().port }, 'started');
     return { ctx, server, stop };

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY, HOUR, MINUTE } from '@crypto-naira/service/time';
 import { cleanUp } from '../src/jobs/housekeeping.js';
-import { DAY, HOUR, MINUTE } from '../src/time.js';
 import { assertRefused, ok, useStack } from './support/stack.js';
 import { PASSWORD, PIN, actAs, codeFor, newPhone, newUser, register } from './support/users.js';
 

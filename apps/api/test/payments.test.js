@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
+import { DAY, MINUTE, SECOND } from '@crypto-naira/service/time';
 import supertest from 'supertest';
-import { DAY, MINUTE, SECOND } from '../src/time.js';
 import { assertRefused, ok, useStack } from './support/stack.js';
 import { newUser } from './support/users.js';
 

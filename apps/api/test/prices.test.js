@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MINUTE, SECOND, plus } from '../src/time.js';
+import { MINUTE, SECOND, plus } from '@crypto-naira/service/time';
 import { assertRefused, ok, useStack } from './support/stack.js';
 import { newUser } from './support/users.js';
 

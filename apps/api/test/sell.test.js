@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
-import { HOUR, MINUTE, SECOND } from '../src/time.js';
+import { HOUR, MINUTE, SECOND } from '@crypto-naira/service/time';
 import { assertRefused, ok, useStack } from './support/stack.js';
 import { newUser } from './support/users.js';
 

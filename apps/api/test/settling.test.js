@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { HOUR, MINUTE, SECOND } from '@crypto-naira/service/time';
 import { openContext } from '../src/context.js';
 import { needsAttention } from '../src/features/console/queries.js';
 import { startWorker } from '../src/jobs/worker.js';
 import { settle } from '../src/money/settle.js';
 import { claimDue } from '../src/money/settlementQueue.js';
-import { HOUR, MINUTE, SECOND } from '../src/time.js';
 import { assertRefused, ok, useStack } from './support/stack.js';
 import { newUser } from './support/users.js';
 

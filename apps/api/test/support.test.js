@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { HOUR, MINUTE } from '@crypto-naira/service/time';
 import sharp from 'sharp';
 import supertest from 'supertest';
-import { HOUR, MINUTE } from '../src/time.js';
 import { assertRefused, ok, useStack } from './support/stack.js';
 import { newUser } from './support/users.js';
 

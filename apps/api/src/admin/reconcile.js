@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND } from '@crypto-naira/service/time';
 import { Decimal } from '@crypto-naira/shared/amounts';
 import { formatCrypto, formatNaira } from '@crypto-naira/shared/format';
 import { sql } from 'kysely';
@@ -8,7 +9,6 @@ import { listMarkets } from '../features/prices/market.js';
 import { ledgerDifferences } from '../ledger/check.js';
 import { railsAmountKobo } from '../money/records.js';
 import { STUCK_AFTER_MS } from '../money/settlementQueue.js';
-import { SECOND } from '../time.js';
 
 const STATUS_FOR = {
     pending: 'pending',

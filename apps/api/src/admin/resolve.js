@@ -1,9 +1,9 @@
+import { SetupError } from '@crypto-naira/service/setupError';
 import { audited } from '../features/console/auditLog.js';
 import { complete, reverse } from '../money/endings.js';
 import { lockUser } from '../money/holds.js';
 import { findTransaction, isPaidByRails } from '../money/records.js';
 import { railOf } from '../money/settle.js';
-import { SetupError } from '../setupError.js';
 
 const ENDINGS = {
     paid: { end: complete, from: ['pending'], contradictedBy: ['failed', 'returned'] },

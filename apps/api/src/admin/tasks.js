@@ -1,10 +1,10 @@
+import { randomToken } from '@crypto-naira/service/secrets';
+import { SetupError } from '@crypto-naira/service/setupError';
 import { setTier } from '../features/console/actions.js';
 import { removeAgent, saveAgent } from '../features/console/agents.js';
 import { audited } from '../features/console/auditLog.js';
 import { findUserByAnyName } from '../features/console/queries.js';
 import { setTradingPaused } from '../features/prices/market.js';
-import { randomToken } from '../secrets.js';
-import { SetupError } from '../setupError.js';
 import { reconcile } from './reconcile.js';
 import { resolve } from './resolve.js';
 

@@ -1,5 +1,5 @@
+import { DAY, plus } from '@crypto-naira/service/time';
 import { sql } from 'kysely';
-import { DAY, plus } from '../time.js';
 
 // Table, its time column, and how long after that time a row is kept. None is a money record.
 const LEFTOVERS = [

@@ -1,9 +1,9 @@
+import { repeat } from '@crypto-naira/service/repeat';
+import { HOUR, SECOND } from '@crypto-naira/service/time';
 import { settle } from '../money/settle.js';
 import { SETTLEMENT_DUE, claimDue } from '../money/settlementQueue.js';
-import { HOUR, SECOND } from '../time.js';
 import { cleanUp } from './housekeeping.js';
 import { sendQueuedMessages } from './messages.js';
-import { repeat } from './repeat.js';
 
 /** Room for many calls to hang on one slow bank while the others go on. */
 const MAX_IN_FLIGHT = 512;

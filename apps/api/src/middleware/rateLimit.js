@@ -1,6 +1,6 @@
+import { MINUTE } from '@crypto-naira/service/time';
 import { Refusal } from '@crypto-naira/shared/refusal';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
-import { MINUTE } from '../time.js';
 
 /** The caller's address. An IPv6 caller holds a whole block, which counts as one. */
 export function addressOf(req) {

@@ -1,7 +1,7 @@
+import { isSameSecret, keyedDigest, randomToken } from '@crypto-naira/service/secrets';
+import { MINUTE, plus } from '@crypto-naira/service/time';
 import { formatLagosTime } from '@crypto-naira/shared/lagosTime';
 import { Refusal } from '@crypto-naira/shared/refusal';
-import { isSameSecret, keyedDigest, randomToken } from '../secrets.js';
-import { MINUTE, plus } from '../time.js';
 
 const MAX_TRIES = 5;
 const LOCK_MS = 30 * MINUTE;

@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { findRow } from '@crypto-naira/service/db/findRow';
 import { plain } from '@crypto-naira/shared/amounts';
 import { sql } from 'kysely';
-import { findRow } from '../db/findRow.js';
 
 // No I, L, O or U, so that a reference survives being read out.
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';

@@ -1,3 +1,4 @@
+import { digest } from '@crypto-naira/service/secrets';
 import { NAIRA, isMoreThan } from '@crypto-naira/shared/amounts';
 import { formatCrypto, formatNaira } from '@crypto-naira/shared/format';
 import { lagosDayStart } from '@crypto-naira/shared/lagosTime';
@@ -6,7 +7,6 @@ import { Refusal } from '@crypto-naira/shared/refusal';
 import { changesStatement } from '../db/changes.js';
 import { readThenWrite } from '../db/readThenWrite.js';
 import { signedOut } from '../refusals.js';
-import { digest } from '../secrets.js';
 import { checkPin } from './pin.js';
 import { findTransaction, newTransaction, transactionView } from './records.js';
 import { SETTLEMENT_DUE } from './settlementQueue.js';

@@ -1,7 +1,7 @@
+import { MINUTE, SECOND } from '@crypto-naira/service/time';
 import { Refusal } from '@crypto-naira/shared/refusal';
 import { LRUCache } from 'lru-cache';
 import { Agent, request } from 'undici';
-import { MINUTE, SECOND } from '../time.js';
 import * as replies from './replies.js';
 
 export const RAILS_TIMEOUT_MS = 10 * SECOND;

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { HOUR, MINUTE, SECOND } from '@crypto-naira/service/time';
 import { Decimal } from '@crypto-naira/shared/amounts';
 import fc from 'fast-check';
 import { BEHAVIOURS } from '../../../sandbox/src/payments.js';
 import { claimDue } from '../../src/money/settlementQueue.js';
-import { HOUR, MINUTE, SECOND } from '../../src/time.js';
 import { newUser } from './users.js';
 
 const USERS = 4;

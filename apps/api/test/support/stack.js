@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, beforeEach } from 'node:test';
+import { listen } from '@crypto-naira/service/listen';
+import { createLog } from '@crypto-naira/service/log';
 import { Webhook } from 'standardwebhooks';
 import supertest from 'supertest';
 import { sandboxEnv } from '../../../../scripts/sandboxEnv.js';
@@ -12,8 +14,6 @@ import { createApp } from '../../src/app.js';
 import { openContext } from '../../src/context.js';
 import { readPriceFeed } from '../../src/features/prices/feed.js';
 import { sendQueuedMessages } from '../../src/jobs/messages.js';
-import { listen } from '../../src/listen.js';
-import { createLog } from '../../src/log.js';
 import { settle } from '../../src/money/settle.js';
 import { claimDue } from '../../src/money/settlementQueue.js';
 import { readSettings } from '../../src/settings.js';

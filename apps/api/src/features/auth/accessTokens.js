@@ -1,6 +1,6 @@
+import { MINUTE, plus } from '@crypto-naira/service/time';
 import { SignJWT, jwtVerify } from 'jose';
 import { LRUCache } from 'lru-cache';
-import { MINUTE, plus } from '../../time.js';
 
 const LIFE_MS = 15 * MINUTE;
 

@@ -1,8 +1,8 @@
 import { randomInt } from 'node:crypto';
+import { keyedDigest } from '@crypto-naira/service/secrets';
+import { HOUR, MINUTE, plus } from '@crypto-naira/service/time';
 import { Refusal } from '@crypto-naira/shared/refusal';
 import { sql } from 'kysely';
-import { keyedDigest } from '../../secrets.js';
-import { HOUR, MINUTE, plus } from '../../time.js';
 import { spendTry } from './throttle.js';
 
 const LIFE_MS = 10 * MINUTE;

@@ -1,7 +1,7 @@
+import { isSameSecret, keyedDigest, randomToken } from '@crypto-naira/service/secrets';
+import { HOUR, MINUTE } from '@crypto-naira/service/time';
 import { Refusal } from '@crypto-naira/shared/refusal';
 import { hash, verify } from '@node-rs/argon2';
-import { isSameSecret, keyedDigest, randomToken } from '../../secrets.js';
-import { HOUR, MINUTE } from '../../time.js';
 import { spendTry } from './throttle.js';
 
 const QUARTER_HOUR = 15 * MINUTE;

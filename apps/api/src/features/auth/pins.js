@@ -1,9 +1,9 @@
+import { DAY, plus } from '@crypto-naira/service/time';
 import { formatLagosDateTime } from '@crypto-naira/shared/lagosTime';
 import { Refusal } from '@crypto-naira/shared/refusal';
 import { recordChanges } from '../../db/changes.js';
 import { lockUser } from '../../money/holds.js';
 import { checkPin, hashPin } from '../../money/pin.js';
-import { DAY, plus } from '../../time.js';
 import { contactOf, findUser, updateUser, userView } from '../users/queries.js';
 import { proveCode } from './codes.js';
 import { knownDeviceThrottles, provePassword } from './passwords.js';

@@ -1,7 +1,7 @@
-import { findRow } from '../../db/findRow.js';
+import { findRow } from '@crypto-naira/service/db/findRow';
+import { digest, randomToken } from '@crypto-naira/service/secrets';
+import { DAY, plus } from '@crypto-naira/service/time';
 import { signedOut } from '../../refusals.js';
-import { digest, randomToken } from '../../secrets.js';
-import { DAY, plus } from '../../time.js';
 import { findUser, userView } from '../users/queries.js';
 import { deviceTokenFor } from './passwords.js';
 

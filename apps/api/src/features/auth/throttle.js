@@ -1,6 +1,6 @@
+import { plus } from '@crypto-naira/service/time';
 import { Refusal } from '@crypto-naira/shared/refusal';
 import { sql } from 'kysely';
-import { plus } from '../../time.js';
 
 /**
  * Counts one try against each `{key, limit, windowMs}`, or against none and throws RATE_LIMITED.

@@ -1,4 +1,4 @@
-import { MINUTE, SECOND, plus } from '../../time.js';
+import { MINUTE, SECOND, plus } from '@crypto-naira/service/time';
 
 const WINDOW_MS = 30 * MINUTE;
 const SAMPLE_SIZE = 20;

@@ -1,6 +1,6 @@
+import { findRow } from '@crypto-naira/service/db/findRow';
 import { formatNaira } from '@crypto-naira/shared/format';
 import { invalidField } from '@crypto-naira/shared/refusal';
-import { findRow } from '../../db/findRow.js';
 import { recordChanges } from '../../db/changes.js';
 import { findTransaction, isPaidByRails } from '../../money/records.js';
 import { SETTLEMENT_DUE, promptCheck } from '../../money/settlementQueue.js';

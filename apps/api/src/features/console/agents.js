@@ -1,9 +1,9 @@
+import { findRow } from '@crypto-naira/service/db/findRow';
+import { digest, isSameSecret, randomToken } from '@crypto-naira/service/secrets';
+import { HOUR, plus } from '@crypto-naira/service/time';
 import { Refusal } from '@crypto-naira/shared/refusal';
 import { parse } from 'cookie';
-import { findRow } from '../../db/findRow.js';
 import { signedOut } from '../../refusals.js';
-import { digest, isSameSecret, randomToken } from '../../secrets.js';
-import { HOUR, plus } from '../../time.js';
 import { hashPassword, provePassword, strangerThrottles } from '../auth/passwords.js';
 import { logAction } from './auditLog.js';
 

@@ -1,9 +1,9 @@
+import { plus } from '@crypto-naira/service/time';
 import { parseContact } from '@crypto-naira/shared/typedContact';
 import { parseUsername, withoutSeparators } from '@crypto-naira/shared/typedText';
 import { transactionView } from '../../money/records.js';
 import { STUCK_AFTER_MS } from '../../money/settlementQueue.js';
 import { found } from '../../refusals.js';
-import { plus } from '../../time.js';
 import { listTickets, ticketView } from '../support/tickets.js';
 import { contactColumn, findUser, limitsOf, userView } from '../users/queries.js';
 import { holdingsOf } from '../wallets/holdings.js';

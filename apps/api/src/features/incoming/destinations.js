@@ -1,4 +1,4 @@
-import { findRow } from '../../db/findRow.js';
+import { findRow } from '@crypto-naira/service/db/findRow';
 import { findUser } from '../users/queries.js';
 
 // Where money comes in. Each is asked of the rails on first use, and then kept.

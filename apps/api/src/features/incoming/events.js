@@ -1,9 +1,9 @@
+import { digest } from '@crypto-naira/service/secrets';
 import { z } from 'zod';
 import { flagForSupport } from '../../money/holds.js';
 import { findTransaction, isPaidByRails } from '../../money/records.js';
 import { SETTLEMENT_DUE, promptCheck } from '../../money/settlementQueue.js';
 import * as replies from '../../rails/replies.js';
-import { digest } from '../../secrets.js';
 import { receiveCredit } from './credits.js';
 import { receiveDeposit } from './deposits.js';
 

@@ -1,6 +1,6 @@
+import { MINUTE, SECOND } from '@crypto-naira/service/time';
 import { Decimal } from '@crypto-naira/shared/amounts';
 import { isPriceFresh, midRate } from '@crypto-naira/shared/pricing';
-import { MINUTE, SECOND } from '../../time.js';
 
 // A payout cannot be called back, so a bad price must never reach a quote.
 

@@ -1,4 +1,4 @@
-import { findRow } from '../../db/findRow.js';
+import { findRow } from '@crypto-naira/service/db/findRow';
 import { readPage } from '../../db/paging.js';
 import { found } from '../../refusals.js';
 import { statusOf } from './state.js';

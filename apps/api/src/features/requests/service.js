@@ -1,3 +1,4 @@
+import { randomToken } from '@crypto-naira/service/secrets';
 import { formatNaira } from '@crypto-naira/shared/format';
 import { lagosDate } from '@crypto-naira/shared/lagosTime';
 import { invalidField } from '@crypto-naira/shared/refusal';
@@ -5,7 +6,6 @@ import { recordChanges } from '../../db/changes.js';
 import { lockUser } from '../../money/holds.js';
 import { RailsError } from '../../rails/client.js';
 import { found } from '../../refusals.js';
-import { randomToken } from '../../secrets.js';
 import { virtualAccount } from '../incoming/destinations.js';
 import { findOtherUser } from '../users/queries.js';
 import { findSharedRequest, ownRequest, requestView } from './queries.js';

@@ -1,7 +1,7 @@
+import { findRow } from '@crypto-naira/service/db/findRow';
 import { Refusal, invalidField } from '@crypto-naira/shared/refusal';
 import { MAX_IMAGE_BYTES } from '@crypto-naira/shared/schemas/support';
 import multer from 'multer';
-import { findRow } from '../../db/findRow.js';
 import { found } from '../../refusals.js';
 
 const MAX_PIXELS = 64_000_000;

@@ -1,4 +1,4 @@
-import { findRow } from '../../db/findRow.js';
+import { findRow } from '@crypto-naira/service/db/findRow';
 import { recordChanges } from '../../db/changes.js';
 import { readPage } from '../../db/paging.js';
 import { findTransaction } from '../../money/records.js';

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { plus } from '@crypto-naira/service/time';
 import { plain } from '@crypto-naira/shared/amounts';
 import { QUOTE_LIFE_MS, midRate, priceTrade } from '@crypto-naira/shared/pricing';
 import { Refusal, invalidField } from '@crypto-naira/shared/refusal';
 import { railsAmountKobo } from '../../money/records.js';
 import { found } from '../../refusals.js';
-import { plus } from '../../time.js';
 import { checkTradable, findMarket } from '../prices/market.js';
 
 export async function createQuote(ctx, userId, { assetCode, side, ...typed }) {

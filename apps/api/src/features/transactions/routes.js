@@ -1,10 +1,10 @@
+import { SECOND } from '@crypto-naira/service/time';
 import * as payments from '@crypto-naira/shared/schemas/payments';
 import { buySchema } from '@crypto-naira/shared/schemas/trade';
 import { TRANSACTION_STATUSES, TRANSACTION_TYPES } from '@crypto-naira/shared/transactions';
 import { z } from 'zod';
 import { pageField } from '../../db/paging.js';
 import { Transaction, list, nextPage } from '../../replies.js';
-import { SECOND } from '../../time.js';
 import { payBill } from '../bills/action.js';
 import { payRequest } from '../requests/action.js';
 import { buy } from '../trades/actions.js';

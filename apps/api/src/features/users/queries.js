@@ -1,8 +1,8 @@
+import { findRow } from '@crypto-naira/service/db/findRow';
 import { lagosDayEnd, lagosDayStart } from '@crypto-naira/shared/lagosTime';
 import { DAILY_LIMIT_TYPES, leftTodayKobo } from '@crypto-naira/shared/limits';
 import { Refusal } from '@crypto-naira/shared/refusal';
 import { sql } from 'kysely';
-import { findRow } from '../../db/findRow.js';
 
 export function findUser(db, where) {
     return findRow(db, 'users', where);

@@ -4,7 +4,7 @@ import { SECOND } from '../time.js';
 import { PARSERS } from './parsers.js';
 import { createSharedSignals } from './signals.js';
 
-export async function openPostgres({ databaseUrl, databasePoolSize }, log) {
+export async function openPostgres({ databaseUrl, databasePoolSize, schema }, log) {
     const connection = {
         connectionString: databaseUrl,
         connectionTimeoutMillis: 10 * SECOND,
@@ -14,6 +14,7 @@ export async function openPostgres({ databaseUrl, databasePoolSize }, log) {
         ...connection,
         max: databasePoolSize,
         pipeline: true,
+        onConnect: (client) => schema && client.query(`set search_path to ${schema}`),
         // A process that hangs must not keep a user's row locked.
         idle_in_transaction_session_timeout: 20 * SECOND,
         types: {
