@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { everyPartAt } from '@crypto-naira/rails/client';
 import { localUrl } from '@crypto-naira/service/settings';
 import { startServer } from '../apps/api/src/server.js';
 import { seedDemo } from './demo.js';
@@ -12,7 +13,7 @@ export async function startEverything(settings) {
     await once(rails, 'message');
 
     const railsUrl = localUrl(settings.host, settings.sandboxPort);
-    const server = await startServer({ ...settings, railsUrl });
+    const server = await startServer({ ...settings, railsUrls: everyPartAt(railsUrl) });
     await seedDemo(server.ctx, railsUrl);
     console.log(`
 Crypto Naira is running in its sandbox. No money here is real.

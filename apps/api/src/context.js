@@ -1,15 +1,19 @@
+import { createRails } from '@crypto-naira/rails/client';
 import { createLog } from '@crypto-naira/service/log';
 import { openWalletDatabase } from './db/open.js';
 import { createAccessTokens } from './features/auth/accessTokens.js';
 import { openJobQueue } from './jobs/queue.js';
-import { createRails } from './rails/client.js';
 
 /** Everything that services need from outside themselves. Tests pass their own clock. */
 export async function openContext(settings, { now = () => new Date(), log } = {}) {
     log ??= createLog(settings.logLevel);
     const database = await openWalletDatabase(settings, log);
     const jobs = await database.alone(() => openJobQueue(database.pool, log));
-    const rails = createRails(settings);
+    const rails = createRails({
+        urls: settings.railsUrls,
+        token: settings.railsToken,
+        mode: settings.mode,
+    });
     return {
         settings,
         now,

@@ -1,3 +1,4 @@
+import { PARTS } from '@crypto-naira/rails/protocol';
 import {
     REQUIRED,
     address,
@@ -16,6 +17,8 @@ import { z } from 'zod';
 
 const strongSecret = z.string(REQUIRED).min(32, 'must have at least 32 characters');
 
+const urlSettingOf = (part) => `RAILS_${part.toUpperCase()}_URL`;
+
 const common = commonSettings.extend({
     ROLE: oneOf('all', 'api', 'worker').default('all'),
     PORT: port.default(5000),
@@ -23,11 +26,12 @@ const common = commonSettings.extend({
     CODES_PER_HOUR: wholeNumber(1, 100_000).default(2000),
     TRUST_PROXY: wholeNumber(0, 10).default(0),
     SUPPORT_CONTACT: z.string().optional(),
+    RAILS_URL: httpUrl.optional(),
+    ...Object.fromEntries(PARTS.map((part) => [urlSettingOf(part), httpUrl.optional()])),
 });
 
 const live = common.extend({
     DATABASE_URL: databaseUrl,
-    RAILS_URL: httpUrl,
     JWT_SECRET: strongSecret,
     PIN_PEPPER: strongSecret,
     PUBLIC_URL: address(/^https:/, 'https://example.com, with HTTPS'),
@@ -36,7 +40,6 @@ const live = common.extend({
 const sandbox = common.extend({
     DATABASE_URL: databaseUrl.optional(),
     SANDBOX_PORT: port.optional(),
-    RAILS_URL: httpUrl.optional(),
     JWT_SECRET: z.string(),
     PIN_PEPPER: z.string(),
     PUBLIC_URL: httpUrl.optional(),
@@ -54,8 +57,13 @@ function addSandboxDefaults(values) {
 
 /** Checks the environment and gives the API's settings, in camel case. */
 export function readSettings(env) {
-    const values = parseEnvironment(env, { live, sandbox });
+    const hasEveryPart = PARTS.every((part) => env[urlSettingOf(part)]);
+    const values = parseEnvironment(env, {
+        live: hasEveryPart ? live : live.extend({ RAILS_URL: httpUrl }),
+        sandbox,
+    });
     if (values.MODE === 'sandbox') addSandboxDefaults(values);
     values.SUPPORT_CONTACT ??= `support@${new URL(values.PUBLIC_URL).hostname}`;
-    return inCamelCase(values);
+    const urls = PARTS.map((part) => [part, values[urlSettingOf(part)] ?? values.RAILS_URL]);
+    return { ...inCamelCase(values), railsUrls: Object.fromEntries(urls) };
 }

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { RailsError } from '@crypto-naira/rails/client';
 import fc from 'fast-check';
 import { recordChanges } from '../src/db/changes.js';
 import { HOUSE, move, posting, walletOf } from '../src/ledger/postings.js';
-import { RailsError } from '../src/rails/client.js';
 import { runScenario, scenarios } from './support/simulation.js';
 import { useStack } from './support/stack.js';
 

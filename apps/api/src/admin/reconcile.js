@@ -62,11 +62,18 @@ const KINDS = {
     credit: { keyOf: creditKey, compare: compareCredit },
 };
 
+async function* statementPages(rails, since) {
+    for (const statement of rails.statements) yield* statement.read(since);
+}
+
 /** Holds each statement entry to the ledger. Adds the ids of the transactions met to `seen`. */
 async function railsAgainstLedger({ db, rails, now }, since, seen) {
     const facts = { now: now(), assets: await listMarkets(db) };
     const differences = [];
-    for await (const entries of rails.statement(since)) {
+    for await (const { entries, unreadable } of statementPages(rails, since)) {
+        differences.push(
+            ...unreadable.map(({ problem }) => `A statement entry cannot be read: ${problem}.`),
+        );
         const keys = entries.map((entry) => KINDS[entry.kind].keyOf(entry));
         const isListed = (column) => sql`${sql.ref(column)} = any (${keys})`;
         const [rows, setAside] = await Promise.all([

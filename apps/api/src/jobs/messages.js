@@ -6,7 +6,7 @@ const BATCH_SIZE = 50;
 async function deliver(ctx, { id, data }) {
     try {
         const user = await findUser(ctx.db, { id: data.userId });
-        await ctx.rails.sendMessage(contactOf(user), `Crypto Naira: ${data.body}`);
+        await ctx.rails.sendMessage({ to: contactOf(user), text: `Crypto Naira: ${data.body}` });
         await ctx.jobs.complete(MESSAGES, id);
     } catch (error) {
         await ctx.jobs.fail(MESSAGES, id, { message: error.message });

@@ -1,4 +1,4 @@
-import { RailsError } from '../rails/client.js';
+import { RailsError } from '@crypto-naira/rails/client';
 import {
     complete,
     flagFailedAfterPaid,

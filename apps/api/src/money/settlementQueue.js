@@ -1,6 +1,6 @@
+import { RAILS_TIMEOUT_MS } from '@crypto-naira/rails/client';
 import { MINUTE, SECOND, plus } from '@crypto-naira/service/time';
 import { sql } from 'kysely';
-import { RAILS_TIMEOUT_MS } from '../rails/client.js';
 
 // Each unfinished payout, transfer or bill has one row in `settlements`. The row has no retry
 // count to run out and no expiry: only a definite answer from the rails removes it.

@@ -1,9 +1,8 @@
+import * as schemas from '@crypto-naira/rails/schemas';
 import { digest } from '@crypto-naira/service/secrets';
-import { z } from 'zod';
 import { flagForSupport } from '../../money/holds.js';
 import { findTransaction, isPaidByRails } from '../../money/records.js';
 import { SETTLEMENT_DUE, promptCheck } from '../../money/settlementQueue.js';
-import * as replies from '../../rails/replies.js';
 import { receiveCredit } from './credits.js';
 import { receiveDeposit } from './deposits.js';
 
@@ -18,14 +17,14 @@ async function promptRequery(trx, at, { reference }) {
     await flagForSupport(trx, at, { key: `${reference} unknown`, kind: 'contradiction', summary });
 }
 
-const prompt = { schema: z.object({ reference: replies.name }), apply: promptRequery };
+const prompt = { schema: schemas.prompt, apply: promptRequery };
 
 /** Each `apply` may return a topic to signal after the commit. */
 export const EVENTS = new Map([
     ['payout.updated', prompt],
     ['bill.updated', prompt],
-    ['deposit.seen', { schema: replies.deposit, apply: receiveDeposit }],
-    ['transfer.received', { schema: replies.credit, apply: receiveCredit }],
+    ['deposit.seen', { schema: schemas.deposit, apply: receiveDeposit }],
+    ['transfer.received', { schema: schemas.credit, apply: receiveCredit }],
 ]);
 
 /** Stores an event and applies it in one commit. One of a type that we do not know is only stored. */

@@ -1,22 +1,11 @@
-import { Refusal, invalidField } from '@crypto-naira/shared/refusal';
+import { verifyEvent } from '@crypto-naira/rails/events';
+import { name } from '@crypto-naira/rails/schemas';
 import express from 'express';
-import { Webhook, WebhookVerificationError } from 'standardwebhooks';
 import { z } from 'zod';
 import { parseInput } from '../../middleware/mountRoutes.js';
-import { name } from '../../rails/replies.js';
 import { EVENTS, receiveEvent } from './events.js';
 
 const envelope = z.object({ type: name, data: z.unknown() });
-
-function verify(secret, body, headers) {
-    try {
-        return new Webhook(secret).verify(body, headers);
-    } catch (error) {
-        throw error instanceof WebhookVerificationError
-            ? new Refusal('UNAUTHENTICATED', 'The signature is not valid.')
-            : invalidField('body', 'The body is not valid JSON.');
-    }
-}
 
 export const railsEventRoute = {
     method: 'post',
@@ -27,7 +16,7 @@ export const railsEventRoute = {
     async handle(ctx, { req: { body = '', headers } }) {
         const { type, data } = parseInput(
             envelope,
-            verify(ctx.settings.railsWebhookSecret, body, headers),
+            verifyEvent(ctx.settings.railsWebhookSecret, body, headers),
         );
         const schema = EVENTS.get(type)?.schema;
         await receiveEvent(ctx, {

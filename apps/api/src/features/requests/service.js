@@ -1,10 +1,10 @@
+import { RailsError } from '@crypto-naira/rails/client';
 import { randomToken } from '@crypto-naira/service/secrets';
 import { formatNaira } from '@crypto-naira/shared/format';
 import { lagosDate } from '@crypto-naira/shared/lagosTime';
 import { invalidField } from '@crypto-naira/shared/refusal';
 import { recordChanges } from '../../db/changes.js';
 import { lockUser } from '../../money/holds.js';
-import { RailsError } from '../../rails/client.js';
 import { found } from '../../refusals.js';
 import { virtualAccount } from '../incoming/destinations.js';
 import { findOtherUser } from '../users/queries.js';

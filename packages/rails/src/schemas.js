@@ -39,6 +39,8 @@ export const accountName = z.object({ accountName: name });
 export const address = z.object({ address: name, memo: text.nullish() });
 export const virtualAccount = z.object({ accountNumber: name, bankName: name });
 export const customer = z.object({ name });
+export const networks = z.object({ pairs: z.array(z.object({ assetCode: name, network: name })) });
+export const float = z.object({ balanceKobo: z.number().int().safe() });
 
 export const billers = z.object({
     billers: z.array(
@@ -58,9 +60,11 @@ export const deposit = z.object({
     assetCode: name,
     txid: name,
     index: z.number().int().nonnegative(),
-    amount: decimal,
+    // Any token can be sent to us, so this takes any uint256 at any number of decimals.
+    amount: z.string().regex(/^\d{1,78}(\.\d{1,78})?$/),
     confirmations: z.number().int().nonnegative().safe(),
     dropped: z.boolean().nullish(),
+    contract: extra,
 });
 
 export const credit = z.object({
@@ -70,16 +74,53 @@ export const credit = z.object({
     senderName: extra,
 });
 
+export const prompt = z.object({ reference: name });
+
 const payment = outcome.extend({ reference: name, amountKobo: kobo });
 
+export const statementEntry = z.discriminatedUnion('kind', [
+    payment.extend({ kind: z.literal('payout'), accountNumber: name }),
+    payment.extend({ kind: z.literal('bill') }),
+    deposit.extend({ kind: z.literal('deposit') }),
+    credit.extend({ kind: z.literal('credit') }),
+]);
+
 export const statement = z.object({
-    entries: z.array(
-        z.discriminatedUnion('kind', [
-            payment.extend({ kind: z.literal('payout'), accountNumber: name }),
-            payment.extend({ kind: z.literal('bill') }),
-            deposit.extend({ kind: z.literal('deposit') }),
-            credit.extend({ kind: z.literal('credit') }),
-        ]),
-    ),
+    entries: z.array(statementEntry),
     nextCursor: z.string().nullish(),
+});
+
+// What the API sends.
+
+const given = z.string().min(1);
+
+export const pathPart = given.max(200).regex(/^\P{Cc}*$/u);
+
+export const messageRequest = z.object({
+    to: given.describe('An E.164 number or an e-mail address'),
+    text: given,
+    subject: given.optional().describe('For an e-mail'),
+    id: given.optional().describe('The same on each try'),
+});
+
+export const virtualAccountRequest = z.object({ name: given });
+
+export const payoutRequest = z.object({
+    bankCode: given,
+    accountNumber: given,
+    accountName: given,
+    amountKobo: kobo,
+    narration: z.string(),
+});
+
+export const billRequest = z.object({
+    providerCode: given,
+    customerNumber: given,
+    amountKobo: kobo,
+    planCode: given.optional(),
+});
+
+export const statementRequest = z.object({
+    since: z.string().default('1970-01-01T00:00:00Z').pipe(z.coerce.date()),
+    cursor: z.string().optional().describe('The `nextCursor` of the page before'),
 });

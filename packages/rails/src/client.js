@@ -1,0 +1,116 @@
+import { SECOND } from '@crypto-naira/service/time';
+import { Refusal } from '@crypto-naira/shared/refusal';
+import { Agent, request } from 'undici';
+import { keepCopies } from './copies.js';
+import { DEFAULT_PAIRS, PARTS, ROUTES, pathOf } from './protocol.js';
+import { loosePage, readStatement } from './statement.js';
+
+export const RAILS_TIMEOUT_MS = 10 * SECOND;
+
+const IN_USERS_WORDS = {
+    chains: 'Our link to the crypto networks',
+    prices: 'Our price feed',
+    messages: 'Our SMS and e-mail service',
+    bank: 'Our banking partner',
+    bills: 'Our bill payment partner',
+};
+
+/** A part of the rails gave no clear answer. That says nothing about whether it acted. */
+export class RailsError extends Refusal {
+    constructor(part, cause) {
+        super(
+            'SERVICE_UNAVAILABLE',
+            `${IN_USERS_WORDS[part]} is not answering. Try again shortly.`,
+        );
+        this.part = part;
+        this.cause = cause;
+    }
+}
+
+/** The `urls` of a connector that serves everything. */
+export function everyPartAt(url) {
+    return Object.fromEntries(PARTS.map((part) => [part, url]));
+}
+
+/** The one client of the rails. A look-up gives null for a 404; all else throws RailsError. */
+export function createRails({ urls, token, mode }) {
+    const dispatcher = new Agent({ maxResponseSize: 16 * 1024 * 1024 });
+    const headers = {
+        authorization: `Bearer ${token}`,
+        'rails-mode': mode,
+        'content-type': 'application/json',
+    };
+
+    async function send(url, route, { params, query, body = {} } = {}) {
+        const path = pathOf(route, (name) => encodeURIComponent(params[name]));
+        // AbortSignal.timeout would keep each finished call in memory for its whole 10 seconds.
+        const giveUp = new AbortController();
+        const timer = setTimeout(() => giveUp.abort(new Error('timed out')), RAILS_TIMEOUT_MS);
+        try {
+            const reply = await request(url + path, {
+                method: route.method,
+                headers,
+                query,
+                dispatcher,
+                body: route.method === 'GET' ? undefined : JSON.stringify(body),
+                signal: giveUp.signal,
+            });
+            const succeeded = reply.statusCode >= 200 && reply.statusCode < 300;
+            if (succeeded && route.reply) return route.reply.parse(await reply.body.json());
+            await reply.body.dump();
+            if (succeeded || (route.missing && reply.statusCode === 404)) return null;
+            throw new Error(`${route.method} ${route.path} answered ${reply.statusCode}`);
+        } finally {
+            clearTimeout(timer);
+        }
+    }
+
+    function call(route, input) {
+        const [part] = route.parts;
+        return send(urls[part], route, input).catch((cause) => {
+            throw new RailsError(part, cause);
+        });
+    }
+
+    function statementAt(url) {
+        const parts = ROUTES.statement.parts.filter((part) => urls[part] === url);
+        const readPage = (query) => send(url, { ...ROUTES.statement, reply: loosePage }, { query });
+        async function* read(since) {
+            try {
+                yield* readStatement(readPage, parts, since);
+            } catch (cause) {
+                throw new RailsError(parts.includes('bank') ? 'bank' : parts[0], cause);
+            }
+        }
+        return { parts, read };
+    }
+
+    const payments = (sending, finding) => ({
+        send: (reference, body) => call(sending, { params: { reference }, body }),
+        find: (reference) => call(finding, { params: { reference } }),
+    });
+    const kept = keepCopies();
+
+    return {
+        networks: () =>
+            kept('networks', async () => (await call(ROUTES.networks)) ?? { pairs: DEFAULT_PAIRS }),
+        address: (network, ownerId) => call(ROUTES.address, { params: { network, ownerId } }),
+        prices: () => call(ROUTES.prices),
+        priceHistory: (assetCode) =>
+            kept(`${assetCode} prices`, () => call(ROUTES.priceHistory, { params: { assetCode } })),
+        sendMessage: (body) => call(ROUTES.sendMessage, { body }),
+        banks: () => kept('banks', () => call(ROUTES.banks)),
+        findAccount: (bankCode, accountNumber) =>
+            call(ROUTES.findAccount, { params: { bankCode, accountNumber } }),
+        virtualAccount: (ownerId, name) =>
+            call(ROUTES.virtualAccount, { params: { ownerId }, body: { name } }),
+        payouts: payments(ROUTES.sendPayout, ROUTES.findPayout),
+        float: () => call(ROUTES.float),
+        billers: () => kept('billers', () => call(ROUTES.billers)),
+        findCustomer: (code, customerNumber) =>
+            call(ROUTES.findCustomer, { params: { code, customerNumber } }),
+        bills: payments(ROUTES.sendBill, ROUTES.findBill),
+        statements: [...new Set(ROUTES.statement.parts.map((part) => urls[part]))].map(statementAt),
+        close: () => dispatcher.destroy(),
+    };
+}
