@@ -35,18 +35,33 @@ function parseDecimal(typed, unit, pick) {
     return parsed.value === '0' ? { error: 'Enter an amount above zero.' } : parsed;
 }
 
-/** Naira as typed or pasted, to kobo. */
-export function parseNaira(typed) {
+function parseNairaDecimal(typed) {
     const unit = /^\s*(₦|NGN|N|#)|(NGN|naira)\s*$/gi;
-    const parsed = parseDecimal(typed, unit, (text, [small, large]) =>
+    return parseDecimal(typed, unit, (text, [small, large]) =>
         text.includes(',')
             ? { value: large }
             : { error: `Naira has two decimals. Type ${small} or ${large}, whichever you mean.` },
     );
+}
+
+const isTooMuchNaira = (naira) => Decimal(naira).times(100).gt(MAX_KOBO);
+
+/** Naira as typed or pasted, to kobo. */
+export function parseNaira(typed) {
+    const parsed = parseNairaDecimal(typed);
     if (parsed.error) return parsed;
     if (decimalPlaces(parsed.value) > 2) return { error: 'Naira has at most two decimals.' };
-    if (Decimal(parsed.value).times(100).gt(MAX_KOBO)) return TOO_LARGE;
-    return { value: toKobo(parsed.value) };
+    return isTooMuchNaira(parsed.value) ? TOO_LARGE : { value: toKobo(parsed.value) };
+}
+
+/** A rate in naira as typed or pasted, to a decimal string. It may be finer than a kobo. */
+export function parseNairaRate(typed, decimals) {
+    const parsed = parseNairaDecimal(typed);
+    if (parsed.error) return parsed;
+    if (decimalPlaces(parsed.value) > decimals) {
+        return { error: `A rate has at most ${decimals} decimals.` };
+    }
+    return isTooMuchNaira(parsed.value) ? TOO_LARGE : parsed;
 }
 
 /** An amount of `{code, decimals}` as typed or pasted, to a decimal string. */
