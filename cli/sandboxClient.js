@@ -29,9 +29,14 @@ export function sandboxClient(apiUrl, railsUrl) {
             accessToken,
             api,
             async receive(assetCode, amount, more) {
-                const { address } = await api('GET', `/wallets/${assetCode}/address`);
+                const query = more?.network ? `?network=${more.network}` : '';
+                const { address, network } = await api(
+                    'GET',
+                    `/wallets/${assetCode}/address${query}`,
+                );
                 return control('POST', '/deposits', {
                     address,
+                    network,
                     assetCode,
                     amount,
                     confirmations: ENOUGH_CONFIRMATIONS,

@@ -9,10 +9,18 @@ const MODES = {
     'returned-later': 'returned after 20 seconds',
     mixed: 'one in five faulty',
 };
+const NETWORKS = {
+    bitcoin: 'Bitcoin',
+    tron: 'Tron (TRC20)',
+    bsc: 'BNB Smart Chain (BEP20)',
+    ethereum: 'Ethereum (ERC20)',
+};
 const NEXT_OUTCOMES = { pending: { Pay: 'paid', Fail: 'failed' }, paid: { Return: 'returned' } };
 
 const byId = (id) => document.getElementById(id);
+const sending = byId('deposits').elements;
 let state;
+let followed;
 let shownState;
 
 function element(tag, properties, ...children) {
@@ -30,6 +38,10 @@ async function call(method, path, body) {
 }
 
 const change = (path, body) => call('PUT', path, body).then(refresh);
+
+function messageRow({ to, subject, text }) {
+    return element('li', {}, element('small', {}, subject ? `${to} · ${subject}` : to), text);
+}
 
 function paymentRow(kind, { reference, status, amount, ...to }) {
     const buttons = Object.entries(NEXT_OUTCOMES[status] ?? {}).map(([label, next]) =>
@@ -51,9 +63,10 @@ function paymentRow(kind, { reference, status, amount, ...to }) {
     );
 }
 
+const isDemo = ({ ownerId }) => ownerId === state.demo?.userId;
+
 /** Lists the destinations, and fills the field whenever a newer one than the ready account's appears. */
 function offer(input, destinations) {
-    const isDemo = ({ ownerId }) => ownerId === state.demo?.userId;
     input.list.replaceChildren(
         ...destinations.map(
             (each) => new Option(isDemo(each) ? 'Ready account' : each.name, each.value),
@@ -63,14 +76,36 @@ function offer(input, destinations) {
     if (newest !== (input.dataset.offered ?? '')) input.value = input.dataset.offered = newest;
 }
 
-function showDestinations() {
-    const { assetCode, address } = byId('deposits').elements;
-    const onNetwork = state.addresses.filter(
-        ({ network }) => network === assetCode.selectedOptions[0].dataset.network,
+function showNetworks() {
+    const { like = sending.assetCode.value } = sending.assetCode.selectedOptions[0].dataset;
+    sending.network.replaceChildren(
+        ...state.pairs
+            .filter(({ assetCode }) => assetCode === like)
+            .map(({ network }) => new Option(NETWORKS[network], network)),
     );
+}
+
+/** Moves to the network of the newest of `addresses` that the chosen asset can be sent to. */
+function chooseNetworkOf(addresses) {
+    const offered = [...sending.network.options].map(({ value }) => value);
+    const match = addresses.find(({ network }) => offered.includes(network));
+    if (match) sending.network.value = match.network;
+}
+
+/** Follows the network that was last opened under Receive. */
+function followPhone() {
+    const opened = state.addresses.filter((each) => !isDemo(each));
+    const seen = JSON.stringify([sending.assetCode.value, opened[0]]);
+    if (seen !== followed) chooseNetworkOf(opened);
+    followed = seen;
+}
+
+function showDestinations() {
+    followPhone();
+    const onNetwork = state.addresses.filter(({ network }) => network === sending.network.value);
     offer(
-        address,
-        onNetwork.map((each) => ({ ...each, name: each.network, value: each.address })),
+        sending.address,
+        onNetwork.map((each) => ({ ...each, name: NETWORKS[each.network], value: each.address })),
     );
     offer(
         byId('transfers').elements.accountNumber,
@@ -92,11 +127,10 @@ function showSwitches() {
 function show() {
     for (const node of document.querySelectorAll('[data-demo]'))
         node.textContent = state.demo?.[node.dataset.demo] ?? '…';
-    byId('messages').replaceChildren(
-        ...state.messages.map(({ to, text }) => element('li', {}, element('small', {}, to), text)),
-    );
+    byId('messages').replaceChildren(...state.messages.map(messageRow));
     for (const kind of ['payouts', 'bills'])
         byId(kind).replaceChildren(...state[kind].map((each) => paymentRow(kind, each)));
+    if (sending.network.length === 0) showNetworks();
     showDestinations();
     showSwitches();
 }
@@ -139,9 +173,15 @@ for (const id of ['payout-mode', 'bill-mode']) {
 }
 byId('deposits').onsubmit = send;
 byId('transfers').onsubmit = send;
-byId('deposits').elements.assetCode.onchange = ({ target }) => {
-    target.form.elements.amount.value = target.selectedOptions[0].dataset.amount;
+sending.assetCode.onchange = ({ target }) => {
+    sending.amount.value = target.selectedOptions[0].dataset.amount;
+    showNetworks();
     showDestinations();
+};
+sending.network.onchange = showDestinations;
+sending.address.oninput = ({ target }) => {
+    const given = state.addresses.filter(({ address }) => address === target.value.trim());
+    if (!given.some(({ network }) => network === sending.network.value)) chooseNetworkOf(given);
 };
 byId('payout-mode').onchange = setPayoutMode;
 byId('payout-bank').onchange = showSwitches;

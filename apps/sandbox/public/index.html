@@ -79,20 +79,22 @@
                 <form id="deposits">
                     <label
                         >Asset<select name="assetCode">
-                            <option data-network="tron" data-amount="100">USDT</option>
-                            <option data-network="bitcoin" data-amount="0.002">BTC</option>
-                            <option data-network="ethereum" data-amount="0.04">ETH</option>
-                            <option data-network="bsc" data-amount="100">BUSD</option>
-                            <option data-network="bsc" data-amount="0.2">BNB</option>
-                            <option data-network="tron" data-amount="500">TRX</option>
-                            <option data-network="tron" data-amount="50" value="USDC">
-                                USDC (unsupported)
+                            <option data-amount="100">USDT</option>
+                            <option data-amount="100">USDC</option>
+                            <option data-amount="0.002">BTC</option>
+                            <option data-amount="0.04">ETH</option>
+                            <option data-amount="100">BUSD</option>
+                            <option data-amount="0.2">BNB</option>
+                            <option data-amount="500">TRX</option>
+                            <option data-amount="50" data-like="USDT" value="UNKNOWN">
+                                Unknown token
                             </option>
                         </select></label
                     >
                     <label
                         >Crypto amount<input name="amount" value="100" inputmode="decimal"
                     /></label>
+                    <label class="wide">Network<select name="network"></select></label>
                     <label class="wide"
                         >To address<input
                             name="address"

@@ -1,20 +1,20 @@
 import { fileURLToPath } from 'node:url';
+import { railsRouter } from '@crypto-naira/rails/serve';
 import express from 'express';
 import { ZodError } from 'zod';
 import { controlRoutes } from './controlRoutes.js';
-import { railsRoutes } from './railsRoutes.js';
+import { railsHandlers } from './handlers.js';
 
 export function createSandboxApp(world, { token, appUrl }) {
     return express()
         .disable('etag')
-        .use(express.json({ limit: '64kb' }))
-        .use('/control', controlRoutes(world, appUrl))
+        .use('/control', express.json({ limit: '64kb' }), controlRoutes(world, appUrl))
         .get(
             ['/', '/control.js', '/control.css'],
             express.static(fileURLToPath(new URL('../public', import.meta.url))),
         )
         .get('/favicon.ico', (_req, res) => res.status(204).end())
-        .use(railsRoutes(world, token))
+        .use(railsRouter(railsHandlers(world), { token, mode: 'sandbox' }))
         .use((error, _req, res, _next) => {
             const isInput = error instanceof ZodError;
             res.status(isInput ? 400 : (error.status ?? 500)).json({

@@ -19,12 +19,11 @@ export function accountNameAt(bankCode, accountNumber) {
 }
 
 /** Virtual accounts, at a bank that does not exist, and transfers into them. */
-export function createVirtualBank({ store, outbox, now }) {
+export function createVirtualBank({ store, statement, outbox, now }) {
     const accounts = store.table('virtualAccounts');
-    const credits = store.table('credits');
+    const credits = statement.table('credits');
     return {
         accounts: accounts.all,
-        credits: credits.all,
         accountOf: (ownerId, name) =>
             accounts.get(ownerId) ??
             accounts.set(ownerId, {

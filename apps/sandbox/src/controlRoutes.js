@@ -10,6 +10,7 @@ import { parseCrypto } from '@crypto-naira/shared/typedAmount';
 import express from 'express';
 import { z } from 'zod';
 import { BANKS } from './bank.js';
+import { PAIRS } from './chain.js';
 import { BEHAVIOURS } from './payments.js';
 
 const SHOWN_ROWS = 30;
@@ -27,6 +28,7 @@ const depositSchema = z.object({
     address: requiredText('Open Wallets, then Receive, in the app to get an address.', 200),
     assetCode: code('Choose an asset.'),
     network: code('Choose a network.').optional(),
+    contract: z.string().optional(),
     txid: z.string().optional(),
     index: z.number().int().nonnegative().optional(),
     confirmations: z.number().int().nonnegative().optional(),
@@ -49,6 +51,7 @@ function stateOf(world, appUrl) {
     return {
         appUrl,
         banks: BANKS,
+        pairs: PAIRS,
         demo: world.notes.get('demo') ?? null,
         switches: {
             payouts: world.payouts.switches(),
@@ -94,8 +97,7 @@ export function controlRoutes(world, appUrl) {
         const amount = typed((text) => parseCrypto(text, asset), 'Enter an amount.').parse(
             body.amount,
         );
-        const network =
-            deposit.network ?? world.chain.findAddress(deposit.address)?.network ?? 'ethereum';
+        const network = deposit.network ?? world.chain.networkFor(deposit);
         const sent = world.chain.send({ ...deposit, amount, network });
         res.json({
             ...sent,

@@ -1,41 +1,29 @@
 import { randomUUID } from 'node:crypto';
-import { Webhook } from 'standardwebhooks';
+import { createEventSender } from '@crypto-naira/rails/events';
+import { createLog } from '@crypto-naira/service/log';
 
-const BATCH_SIZE = 32;
-const RETRY_MS = 1000;
-
-/** Signed events for the API. Each is sent again until it gets a 2xx. */
+/** Events for the API, kept until it takes them. `apiUrl()` is asked when the first one goes. */
 export function createOutbox(store, { apiUrl, webhookSecret }) {
     const events = store.table('events');
-    const webhook = new Webhook(webhookSecret);
-    const retryAt = new Map();
-
-    async function post([id, event]) {
-        const body = JSON.stringify(event);
-        const sentAt = new Date();
-        const reply = await fetch(`${apiUrl()}/api/rails/events`, {
-            method: 'POST',
-            body,
-            signal: AbortSignal.timeout(10_000),
-            headers: {
-                'content-type': 'application/json',
-                'webhook-id': id,
-                'webhook-timestamp': String(Math.floor(sentAt / 1000)),
-                'webhook-signature': webhook.sign(id, sentAt, body),
-            },
-        }).catch(() => null);
-        await reply?.body?.cancel();
-        if (!reply?.ok) return retryAt.set(id, Date.now() + RETRY_MS);
-        events.delete(id);
-        retryAt.delete(id);
-    }
+    const outbox = {
+        waiting: () => events.entries().map(([id, event]) => ({ id, ...event })),
+        remove: events.delete,
+    };
+    // The sandbox starts before the API and outlives it, so a retry is not worth a warning.
+    const log = createLog('error');
+    let sender;
 
     return {
-        add: (type, data) => events.set(`msg_${randomUUID()}`, { type, data }),
-        waiting: () => events.all().length,
+        add: (type, data, group) => events.set(`msg_${randomUUID()}`, { type, data, group }),
+        waiting: events.count,
+        /** Loses the events that are waiting. */
+        clear() {
+            for (const [id] of events.entries()) events.delete(id);
+        },
         async deliver() {
-            const due = events.entries().filter(([id]) => !(retryAt.get(id) > Date.now()));
-            while (due.length > 0) await Promise.all(due.splice(0, BATCH_SIZE).map(post));
+            if (events.count() === 0) return;
+            sender ??= createEventSender({ apiUrl: apiUrl(), webhookSecret, outbox, log });
+            await sender.deliver();
         },
     };
 }

@@ -30,8 +30,8 @@ const REASONS = {
 };
 
 /** Payouts or bills, as `kind` says. `inspect(instruction)` gives `{rejection?, hasToken?}`. */
-export function createPayments(kind, { store, outbox, now }, inspect) {
-    const payments = store.table(`${kind}s`);
+export function createPayments(kind, { store, statement, outbox, now }, inspect) {
+    const payments = statement.table(`${kind}s`);
     const switches = store.table(`${kind}Switches`);
     const scheduled = store.table(`${kind}Changes`);
     const turnedAway = new Set();

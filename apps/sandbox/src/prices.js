@@ -1,6 +1,14 @@
 import { Decimal } from '@crypto-naira/shared/amounts';
 
-const PRICES_USD = { BTC: '60000', ETH: '3000', USDT: '1', BUSD: '1', BNB: '600', TRX: '0.12' };
+const PRICES_USD = {
+    BTC: '60000',
+    ETH: '3000',
+    USDT: '1',
+    USDC: '1',
+    BUSD: '1',
+    BNB: '600',
+    TRX: '0.12',
+};
 const USD_NGN = '1500';
 const MINUTE = 60_000;
 const HISTORY_POINTS = 48;

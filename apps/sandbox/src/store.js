@@ -43,6 +43,7 @@ export function openStore(dataDir) {
             get: (key) => rows.get(key),
             all: () => [...rows.values()],
             entries: () => [...rows],
+            count: () => rows.size,
             set(key, value) {
                 writeFileSync(journal, lineOf(name, key, value));
                 rows.set(key, value);

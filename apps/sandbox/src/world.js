@@ -4,6 +4,7 @@ import { createChain } from './chain.js';
 import { createOutbox } from './outbox.js';
 import { createPayments } from './payments.js';
 import { createPrices } from './prices.js';
+import { createStatement } from './statement.js';
 import { openStore } from './store.js';
 
 function inspectPayout({ bankCode, accountNumber }) {
@@ -16,7 +17,8 @@ function inspectPayout({ bankCode, accountNumber }) {
 export function openWorld({ dataDir, apiUrl, webhookSecret, now = () => new Date() }) {
     const store = openStore(dataDir);
     const outbox = createOutbox(store, { apiUrl, webhookSecret });
-    const parts = { store, outbox, now };
+    const statement = createStatement(store);
+    const parts = { store, statement, outbox, now };
     const payouts = createPayments('payout', parts, inspectPayout);
     const bills = createPayments('bill', parts, inspectBill);
     const chain = createChain(parts);
@@ -31,12 +33,7 @@ export function openWorld({ dataDir, apiUrl, webhookSecret, now = () => new Date
         prices: createPrices(parts),
         messages: store.table('messages'),
         notes: store.table('notes'),
-        statement: () => [
-            ...payouts.all(),
-            ...bills.all(),
-            ...chain.deposits(),
-            ...virtualBank.credits(),
-        ],
+        statement: statement.page,
         /** Lets time take effect, then sends the events that are waiting. */
         async tick() {
             for (const part of [payouts, bills, chain]) part.tick();
