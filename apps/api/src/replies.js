@@ -94,6 +94,7 @@ export const Transaction = object({
         confirmations: count,
         requiredConfirmations: count,
     }).nullable(),
+    quiet: z.boolean().describe('A deposit under ₦10, which is listed only under its type'),
     timeline: z.array(object({ status, at: time })),
     sentAt: time.nullable().describe('When the rails were known to have the payment'),
     createdAt: time,

@@ -6,6 +6,7 @@ import { SECOND } from '@crypto-naira/service/time';
 import { runTask } from './admin/tasks.js';
 import { createApp } from './app.js';
 import { openContext } from './context.js';
+import { readWatchedPairs } from './features/incoming/networks.js';
 import { readPriceFeed } from './features/prices/feed.js';
 import { startWorker } from './jobs/worker.js';
 
@@ -13,17 +14,18 @@ import { startWorker } from './jobs/worker.js';
 export async function startServer(settings, overrides) {
     const ctx = await openContext(settings, overrides);
     const priceFeed = repeat('reading prices', 5 * SECOND, ctx.log, () => readPriceFeed(ctx));
+    const pairs = repeat('reading networks', 5 * SECOND, ctx.log, () => readWatchedPairs(ctx));
     let server;
     let worker;
 
     async function stop() {
         if (server) await drain(server);
-        await Promise.all([worker?.stop(), priceFeed.stop()]);
+        await Promise.all([worker?.stop(), priceFeed.stop(), pairs.stop()]);
         await ctx.close();
     }
 
     try {
-        await priceFeed.firstRun;
+        await Promise.all([priceFeed.firstRun, pairs.firstRun]);
         if (settings.role !== 'worker') {
             server = await listen(createApp(ctx), settings, 'PORT');
             // Longer than proxies keep an idle connection, so that none is closed under a request.

@@ -45,7 +45,7 @@ for (const [name, distortion] of Object.entries(BAD_READINGS)) {
         else
             assert.deepEqual(
                 ok(prices).prices.map(({ assetCode }) => assetCode),
-                ['ETH', 'USDT', 'BUSD', 'BNB', 'TRX'],
+                ['ETH', 'USDT', 'BUSD', 'BNB', 'TRX', 'USDC'],
             );
     });
 }

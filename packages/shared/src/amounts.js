@@ -23,6 +23,10 @@ export function decimalPlaces(value) {
     return plain(value).split('.')[1]?.length ?? 0;
 }
 
+export function roundedDown(value, decimals) {
+    return Decimal(value).round(decimals, Decimal.roundDown).toFixed();
+}
+
 export function isMoreThan(amount, other) {
     return Decimal(amount).gt(other);
 }

@@ -3,19 +3,15 @@ import { SECOND } from '@crypto-naira/service/time';
 import { Decimal } from '@crypto-naira/shared/amounts';
 import { formatCrypto, formatNaira } from '@crypto-naira/shared/format';
 import { sql } from 'kysely';
-import { creditKey } from '../features/incoming/credits.js';
-import { depositKey, statusOfDeposit } from '../features/incoming/deposits.js';
-import { listMarkets } from '../features/prices/market.js';
+import { isSameMoney } from '../features/incoming/arrivals.js';
+import { statusOfDeposit } from '../features/incoming/assessDeposit.js';
+import { STATUS_FOR } from '../features/incoming/payments.js';
+import { withOurRecords } from '../features/incoming/reports.js';
+import { describeEntry } from '../features/incoming/sweep.js';
 import { ledgerDifferences } from '../ledger/check.js';
 import { railsAmountKobo } from '../money/records.js';
 import { STUCK_AFTER_MS } from '../money/settlementQueue.js';
 
-const STATUS_FOR = {
-    pending: 'pending',
-    paid: 'completed',
-    failed: 'reversed',
-    returned: 'reversed',
-};
 const LEDGER_PAGE = 5000;
 
 function comparePayment(entry, ours, { now }) {
@@ -32,16 +28,15 @@ function comparePayment(entry, ours, { now }) {
     return `${name} is ${entry.status} at the rails and ${ours.status} in the ledger.`;
 }
 
-function compareDeposit(entry, ours, { assets }) {
-    const name = `The deposit ${entry.txid}:${entry.index} of ${formatCrypto(entry.amount, entry.assetCode)}`;
-    const asset = assets.find(({ code }) => code === entry.assetCode) ?? { confirmations: 1 };
-    const isFinal = statusOfDeposit(entry, asset) === 'completed';
+function compareDeposit(entry, ours, { networks }) {
+    const { txid, index, amount, assetCode: currency } = entry;
+    const name = `The deposit ${txid}:${index} of ${formatCrypto(amount, currency)}`;
+    const network = networks.find(({ code }) => code === entry.network);
+    const isOwed = statusOfDeposit(entry, network) === 'completed' && Decimal(amount).gt(0);
     if (ours?.status !== 'completed')
-        return isFinal ? `${name} is confirmed and was not credited.` : null;
+        return isOwed ? `${name} is confirmed and was not credited.` : null;
     if (entry.dropped) return `${name} was dropped, and ${ours.reference} credited it.`;
-    const isSame =
-        ours.assetCode === entry.assetCode && Decimal(ours.cryptoAmount).eq(entry.amount);
-    return isSame
+    return isSameMoney(ours, { currency, amount })
         ? null
         : `${name} was credited as ${formatCrypto(ours.cryptoAmount, ours.assetCode)}.`;
 }
@@ -54,12 +49,11 @@ function compareCredit(entry, ours) {
         : `${name} was credited as ${formatNaira(ours.nairaKobo)}.`;
 }
 
-const payment = { keyOf: ({ reference }) => reference, compare: comparePayment };
-const KINDS = {
-    payout: payment,
-    bill: payment,
-    deposit: { keyOf: depositKey, compare: compareDeposit },
-    credit: { keyOf: creditKey, compare: compareCredit },
+const COMPARE = {
+    payout: comparePayment,
+    bill: comparePayment,
+    deposit: compareDeposit,
+    credit: compareCredit,
 };
 
 async function* statementPages(rails, since) {
@@ -68,30 +62,16 @@ async function* statementPages(rails, since) {
 
 /** Holds each statement entry to the ledger. Adds the ids of the transactions met to `seen`. */
 async function railsAgainstLedger({ db, rails, now }, since, seen) {
-    const facts = { now: now(), assets: await listMarkets(db) };
+    const facts = { now: now(), networks: await db.selectFrom('networks').selectAll().execute() };
     const differences = [];
     for await (const { entries, unreadable } of statementPages(rails, since)) {
-        differences.push(
-            ...unreadable.map(({ problem }) => `A statement entry cannot be read: ${problem}.`),
-        );
-        const keys = entries.map((entry) => KINDS[entry.kind].keyOf(entry));
-        const isListed = (column) => sql`${sql.ref(column)} = any (${keys})`;
-        const [rows, setAside] = await Promise.all([
-            db
-                .selectFrom('transactions')
-                .selectAll()
-                .where((is) => is.or([isListed('reference'), isListed('sourceKey')]))
-                .execute(),
-            db.selectFrom('attentionItems').select('key').where(isListed('key')).execute(),
-        ]);
-        const byKey = new Map(rows.map((row) => [row.sourceKey ?? row.reference, row]));
-        entries.forEach((entry, place) => {
-            const ours = byKey.get(keys[place]);
-            if (ours) seen.add(ours.id);
-            // Money that could not be credited is accounted for under "Needs attention".
-            else if (setAside.some(({ key }) => key === keys[place])) return;
-            differences.push(KINDS[entry.kind].compare(entry, ours, facts));
-        });
+        differences.push(...unreadable.map(describeEntry));
+        for (const { entry, held } of await withOurRecords(db, entries)) {
+            // Money that was set aside is accounted for in suspense and under "Needs attention".
+            if (held?.key) continue;
+            if (held) seen.add(held.id);
+            differences.push(COMPARE[entry.kind](entry, held, facts));
+        }
     }
     return differences.filter(Boolean);
 }

@@ -1,5 +1,7 @@
 import { repeat } from '@crypto-naira/service/repeat';
 import { HOUR, SECOND } from '@crypto-naira/service/time';
+import { SWEEP_DUE } from '../features/incoming/reports.js';
+import { sweepStatement } from '../features/incoming/sweep.js';
 import { settle } from '../money/settle.js';
 import { SETTLEMENT_DUE, claimDue } from '../money/settlementQueue.js';
 import { cleanUp } from './housekeeping.js';
@@ -39,9 +41,19 @@ function startSettling(ctx) {
     };
 }
 
+/** Each connector has a loop of its own, so one that is down delays no other. */
+function startSweeping(ctx, statement) {
+    const loop = repeat('reading a statement', 30 * SECOND, ctx.log, () =>
+        sweepStatement(ctx, statement),
+    );
+    ctx.signals.on(SWEEP_DUE, loop.wake);
+    return loop;
+}
+
 export function startWorker(ctx) {
     const loops = [
         startSettling(ctx),
+        ...ctx.rails.statements.map((statement) => startSweeping(ctx, statement)),
         repeat('sending messages', SECOND, ctx.log, () => sendQueuedMessages(ctx)),
         repeat('cleaning up', HOUR, ctx.log, () => cleanUp(ctx)),
     ];

@@ -32,6 +32,7 @@ const CHECKS = [
                     where transaction_id = t.id and account = 'user'
                         and (currency <> 'NGN') = (t.type in ('sell', 'deposit_crypto'))
                 ) entries
+                where user_id is not null
             ) compared where moved <> expected`,
         describe: ({ reference, status, moved, expected }) =>
             `${reference} is ${status} and moved its wallet by ${plain(moved)}, not ${plain(expected)}.`,
@@ -40,6 +41,14 @@ const CHECKS = [
         query: sql`select reference from transactions t where status = 'pending' and direction = 'out'
             and not exists (select from settlements where transaction_id = t.id)`,
         describe: ({ reference }) => `${reference} is pending with no job to finish it.`,
+    },
+    {
+        query: sql`select currency, sum(amount) as surplus from (
+                select currency, amount from ledger_entries where account = 'suspense'
+                union all select currency, -trunc(amount, 18) from set_asides where in_suspense
+            ) held group by currency having sum(amount) <> 0`,
+        describe: ({ currency, surplus }) =>
+            `Suspense is ${plain(surplus)} ${unit(currency)} off the money that was set aside.`,
     },
 ];
 

@@ -11,6 +11,8 @@ export const HOUSE = {
     /** The outside world's naira and crypto: negative by what we hold. */
     bank: { account: 'bank' },
     custody: { account: 'custody' },
+    /** Confirmed money that came and could not be credited. */
+    suspense: { account: 'suspense' },
     /** Joins the two transactions of a payment between users, and is always zero. */
     betweenUsers: { account: 'between_users' },
 };
@@ -36,5 +38,9 @@ export function posting(transactionId, step, moves) {
         add(from, currency, Decimal(amount).neg());
         add(to, currency, Decimal(amount));
     }
-    return { transactionId, step, entries: [...entries.values()] };
+    return {
+        transactionId,
+        step,
+        entries: [...entries.values()].filter(({ amount }) => amount !== '0'),
+    };
 }

@@ -2,6 +2,8 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { findRow } from '@crypto-naira/service/db/findRow';
 import { plain } from '@crypto-naira/shared/amounts';
 import { sql } from 'kysely';
+import { recordChanges } from '../db/changes.js';
+import { posting } from '../ledger/postings.js';
 
 // No I, L, O or U, so that a reference survives being read out.
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -26,6 +28,13 @@ export function newTransaction(now, fields) {
         updatedAt: at,
         ...fields,
     };
+}
+
+/** Posts `moves` between house accounts, as a transaction that is no user's. */
+export function recordForHouse(trx, at, fields, moves) {
+    const entry = newTransaction(at, { status: 'completed', nairaKobo: 0, ...fields });
+    const postings = [posting(entry.id, 'open', moves)];
+    return recordChanges(trx, { at, transactions: [entry], postings });
 }
 
 /**
@@ -90,6 +99,7 @@ export function transactionView(row) {
         bank: details.bank ?? null,
         bill: details.bill ?? null,
         deposit: details.deposit ?? null,
+        quiet: row.listing === 'quiet',
         timeline: row.timeline,
         sentAt: row.sentAt ?? null,
         createdAt: row.createdAt,

@@ -12,6 +12,8 @@ import { reconcile } from '../../src/admin/reconcile.js';
 import { runTask } from '../../src/admin/tasks.js';
 import { createApp } from '../../src/app.js';
 import { openContext } from '../../src/context.js';
+import { readWatchedPairs } from '../../src/features/incoming/networks.js';
+import { sweepStatement } from '../../src/features/incoming/sweep.js';
 import { readPriceFeed } from '../../src/features/prices/feed.js';
 import { sendQueuedMessages } from '../../src/jobs/messages.js';
 import { settle } from '../../src/money/settle.js';
@@ -49,7 +51,7 @@ export async function startStack(overrides = {}) {
         log: createLog('info', { write: (line) => logLines.push(line) }),
     });
     const api = await listen(createApp(ctx), LOOPBACK);
-    await readPriceFeed(ctx);
+    await Promise.all([readPriceFeed(ctx), readWatchedPairs(ctx)]);
 
     async function call(method, path, body, headers = {}) {
         const reply = await supertest(urlOf(api))[method](`/api${path}`).set(headers).send(body);
@@ -71,6 +73,7 @@ export async function startStack(overrides = {}) {
         call,
         url: urlOf(api),
         settleDue,
+        sweep: () => Promise.all(ctx.rails.statements.map((each) => sweepStatement(ctx, each))),
         async work() {
             do await world.tick();
             while (await settleDue());

@@ -1,23 +1,26 @@
 import { formatLagosDateTime } from '@crypto-naira/shared/lagosTime';
 import { Loaded, Rows } from '../components/States.jsx';
 import { ActionForm, Input } from './Actions.jsx';
-import { RequeryButton, Transactions, UserLink } from './Transactions.jsx';
 import { useRead } from './api.js';
+import { RequeryButton, Transactions, UserLink } from './Transactions.jsx';
 
 const KINDS = {
     contradiction: 'Contradictions from the rails',
     not_credited: 'Money in that was not credited',
+    unreadable: 'Reports that could not be used',
+    spam: 'Unknown tokens and dust',
 };
 
 function Item(item) {
-    const { id, summary, userId, transactionId, transactionType, createdAt } = item;
-    const requery = transactionId && transactionType !== 'deposit_crypto' && (
+    const { id, summary, userId, transactionId, transactionType, count, createdAt } = item;
+    const requery = ['sell', 'transfer_bank', 'bill'].includes(transactionType) && (
         <RequeryButton id={transactionId} />
     );
     return (
         <>
             <p className="font-medium">{summary}</p>
             <p className="pb-2 text-quiet">
+                {count > 1 && `${count} since `}
                 {formatLagosDateTime(createdAt)} {userId && <UserLink {...item} />}
             </p>
             <ActionForm path={`/attention/${id}/handled`} label="Mark handled" more={requery}>

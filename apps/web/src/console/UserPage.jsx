@@ -1,10 +1,10 @@
 import { useParams } from 'react-router';
-import { Loaded } from '../components/States.jsx';
+import { Loaded, Rows } from '../components/States.jsx';
+import { useRead } from './api.js';
 import { Actions } from './LogPage.jsx';
 import { Tickets } from './QueuePage.jsx';
 import { UserTransactions } from './Transactions.jsx';
 import { UserCard } from './UserCard.jsx';
-import { useRead } from './api.js';
 
 export function UserPage() {
     const { id } = useParams();
@@ -21,6 +21,12 @@ export function UserPage() {
                         <Actions actions={file.actions} />
                     </section>
                     <section className="space-y-4">
+                        {file.setAsides.length > 0 && (
+                            <>
+                                <h2 className="text-base font-semibold">Not credited</h2>
+                                <Rows items={file.setAsides}>{({ summary }) => summary}</Rows>
+                            </>
+                        )}
                         <UserTransactions userId={id} />
                     </section>
                 </div>

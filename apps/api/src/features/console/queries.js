@@ -4,6 +4,7 @@ import { parseUsername, withoutSeparators } from '@crypto-naira/shared/typedText
 import { transactionView } from '../../money/records.js';
 import { STUCK_AFTER_MS } from '../../money/settlementQueue.js';
 import { found } from '../../refusals.js';
+import { setAsidesOf } from '../incoming/setAside.js';
 import { listTickets, ticketView } from '../support/tickets.js';
 import { contactColumn, findUser, limitsOf, userView } from '../users/queries.js';
 import { holdingsOf } from '../wallets/holdings.js';
@@ -76,11 +77,12 @@ export async function search(db, typed) {
 
 export async function userFile({ db, now }, id) {
     const user = userView(found(await findUser(db, { id }), 'user'));
-    const [holdings, limits, { tickets }, actions] = await Promise.all([
+    const [holdings, limits, { tickets }, actions, setAsides] = await Promise.all([
         holdingsOf(db, id),
         limitsOf(db, id, now()),
         listTickets(db, id),
         recentActions(db, id),
+        setAsidesOf(db, id),
     ]);
-    return { user, ...holdings, limits, tickets, actions };
+    return { user, ...holdings, limits, tickets, actions, setAsides };
 }

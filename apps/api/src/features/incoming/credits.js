@@ -1,39 +1,37 @@
+import { NAIRA } from '@crypto-naira/shared/amounts';
 import { formatNaira } from '@crypto-naira/shared/format';
 import { recordChanges } from '../../db/changes.js';
 import { HOUSE, move, posting, walletOf } from '../../ledger/postings.js';
-import { flagForSupport, lockUser } from '../../money/holds.js';
+import { lockUser } from '../../money/holds.js';
 import { receivedNotice } from '../../money/notices.js';
-import { findTransaction, newTransaction } from '../../money/records.js';
+import { newTransaction } from '../../money/records.js';
 import { findRequest } from '../requests/queries.js';
 import { afterReceiving } from '../requests/state.js';
+import { isSameArrival, lockArrival } from './arrivals.js';
+import { flagCredited } from './contradictions.js';
 import { findVirtualAccount } from './destinations.js';
+import { creditKey } from './identity.js';
+import { MOST_CREDITED_KOBO, OBSTACLES } from './obstacles.js';
+import { setAside } from './setAside.js';
 
-export function creditKey({ sessionId }) {
-    return `credit ${sessionId}`;
-}
-
-async function setAside(trx, at, credit, reason, userId) {
+function arrivalOf(credit, account) {
     const { amountKobo, accountNumber, sessionId, senderName } = credit;
-    await flagForSupport(trx, at, {
+    const sizeObstacle = amountKobo > MOST_CREDITED_KOBO ? OBSTACLES.tooLarge : undefined;
+    return {
         key: creditKey(credit),
-        kind: 'not_credited',
-        summary: `${formatNaira(amountKobo)} from ${senderName || 'an unnamed sender'} to ${accountNumber} (session ${sessionId}) was not credited: ${reason}.`,
-        userId,
-    });
+        userId: account?.userId ?? null,
+        currency: NAIRA,
+        amount: amountKobo,
+        status: 'completed',
+        summary: `${formatNaira(amountKobo)} from ${senderName || 'an unnamed sender'} to ${accountNumber} (session ${sessionId})`,
+        obstacle: account ? sizeObstacle : OBSTACLES.noOwner,
+        isListed: true,
+    };
 }
 
-/** Applies a `transfer.received` event. A transfer for a request is credited even if short, over or late. */
-export async function receiveCredit(trx, at, credit) {
-    const account = await findVirtualAccount(trx, credit.accountNumber);
-    if (!account) return setAside(trx, at, credit, 'the account is not one of ours');
-
-    const { userId, ownerId } = account;
+/** A transfer for a request is credited even if short, over or late. */
+async function creditAccount(trx, at, { userId, ownerId }, credit) {
     await lockUser(trx, userId);
-    const earlier = await findTransaction(trx, { sourceKey: creditKey(credit) });
-    if (earlier?.userId === userId && earlier.nairaKobo === credit.amountKobo) return;
-    if (earlier)
-        return setAside(trx, at, credit, `${earlier.reference} has the same session id`, userId);
-
     const request = ownerId === userId ? undefined : await findRequest(trx, ownerId);
     const transaction = newTransaction(at, {
         userId,
@@ -57,4 +55,15 @@ export async function receiveCredit(trx, at, credit) {
         request: request && afterReceiving(request, transaction, at),
         notifications: [receivedNotice(transaction)],
     });
+}
+
+export async function receiveCredit(trx, at, credit) {
+    const account = await findVirtualAccount(trx, credit.accountNumber);
+    const arrival = arrivalOf(credit, account);
+    const { transaction, aside } = await lockArrival(trx, arrival.key);
+    if (transaction) {
+        if (!isSameArrival(transaction, arrival))
+            await flagCredited(trx, at, transaction, arrival, 'shares its session id with another');
+    } else if (aside || arrival.obstacle) await setAside(trx, at, arrival, aside);
+    else await creditAccount(trx, at, account, credit);
 }

@@ -1,12 +1,8 @@
 import { findRow } from '@crypto-naira/service/db/findRow';
 import { findUser } from '../users/queries.js';
+import { addressKey } from './identity.js';
 
 // Where money comes in. Each is asked of the rails on first use, and then kept.
-
-/** Hex addresses are the same in either case. */
-function matchKeyOf(address) {
-    return /^(test_)?0x/i.test(address) ? address.toLowerCase() : address;
-}
 
 async function findOrAsk(db, table, owner, ask) {
     const find = () => findRow(db, table, owner);
@@ -26,7 +22,7 @@ async function findOrAsk(db, table, owner, ask) {
 export function depositAddress({ db, rails }, userId, network) {
     return findOrAsk(db, 'depositAddresses', { userId, network }, async () => {
         const given = await rails.address(network, userId);
-        return { ...given, matchKey: matchKeyOf(given.address) };
+        return { ...given, matchKey: addressKey(given.address) };
     });
 }
 
@@ -47,7 +43,7 @@ export async function findAddressOwner(db, address, network) {
     const owners = await db
         .selectFrom('depositAddresses')
         .select(['userId', 'network'])
-        .where('matchKey', '=', matchKeyOf(address))
+        .where('matchKey', '=', addressKey(address))
         .execute();
     return owners.find((owner) => owner.network === network) ?? owners[0];
 }

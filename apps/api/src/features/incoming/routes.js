@@ -1,9 +1,10 @@
 import { verifyEvent } from '@crypto-naira/rails/events';
+import { EVENTS } from '@crypto-naira/rails/protocol';
 import { name } from '@crypto-naira/rails/schemas';
 import express from 'express';
 import { z } from 'zod';
 import { parseInput } from '../../middleware/mountRoutes.js';
-import { EVENTS, receiveEvent } from './events.js';
+import { receiveEvent } from './events.js';
 
 const envelope = z.object({ type: name, data: z.unknown() });
 
@@ -18,7 +19,7 @@ export const railsEventRoute = {
             envelope,
             verifyEvent(ctx.settings.railsWebhookSecret, body, headers),
         );
-        const schema = EVENTS.get(type)?.schema;
+        const schema = EVENTS[type]?.data;
         await receiveEvent(ctx, {
             id: headers['webhook-id'],
             body,

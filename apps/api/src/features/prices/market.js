@@ -21,8 +21,9 @@ export function findMarket(db, code) {
     return markets(db).where('code', '=', code).executeTakeFirst();
 }
 
-export function valueKoboOf(amount, market) {
-    return market.priceUsd ? holdingValueKobo(amount, market) : 0;
+/** At the last good price of any age, or undefined if there has never been one. */
+export function worthKoboOf(amount, market) {
+    return market.priceUsd ? holdingValueKobo(amount, market) : undefined;
 }
 
 export function pricesUnavailable() {

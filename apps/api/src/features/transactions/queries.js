@@ -1,13 +1,15 @@
+import { sql } from 'kysely';
 import { readPage } from '../../db/paging.js';
 import { findTransaction, transactionView } from '../../money/records.js';
 import { found } from '../../refusals.js';
 
-/** A page of the transactions whose columns equal `filters`. */
+/** A page of the transactions whose columns equal `filters`. Quiet ones come only by type. */
 export async function listTransactions(db, { page, ...filters }, size) {
     const query = db
         .selectFrom('transactions')
         .selectAll()
-        .where((is) => is.and(filters));
+        .where((is) => is.and(filters))
+        .where(filters.type ? sql`listing <> 'hidden'` : sql`listing = 'shown'`);
     const { rows, nextPage } = await readPage(query, 'transactions', page, size);
     return { transactions: rows.map(transactionView), nextPage };
 }

@@ -1,28 +1,46 @@
 import { plain } from '@crypto-naira/shared/amounts';
 import { balancesOf, nairaKoboOf } from '../../ledger/queries.js';
-import { listMarkets, valueKoboOf } from '../prices/market.js';
+import { listPairs } from '../incoming/networks.js';
+import { listMarkets, worthKoboOf } from '../prices/market.js';
+
+function walletView(market, balance, pairs) {
+    const { code, name, decimals, enabled } = market;
+    const priced = Boolean(market.priceUsd);
+    const [usual] = pairs;
+    return {
+        assetCode: code,
+        balance,
+        valueKobo: worthKoboOf(balance, market) ?? 0,
+        asset: {
+            code,
+            name,
+            network: usual?.network ?? null,
+            networkName: usual?.name ?? null,
+            decimals,
+            confirmations: usual?.confirmations ?? null,
+            enabled,
+            priced,
+            minTrade: plain(market.minTrade),
+        },
+        networks: pairs
+            .filter(({ watched }) => watched && priced)
+            .map(({ assetCode, watched, ...offered }) => offered),
+    };
+}
 
 /** A user's naira and wallets. Wallets are valued at the last good price. */
 export async function holdingsOf(db, userId) {
-    const [markets, balances] = await Promise.all([listMarkets(db), balancesOf(db, userId)]);
-    const wallets = markets.map((market) => {
-        const { code, name, network, networkName, decimals, confirmations, enabled } = market;
-        const balance = balances[code] ?? '0';
-        return {
-            assetCode: code,
-            balance,
-            valueKobo: valueKoboOf(balance, market),
-            asset: {
-                code,
-                name,
-                network,
-                networkName,
-                decimals,
-                confirmations,
-                enabled,
-                minTrade: plain(market.minTrade),
-            },
-        };
-    });
+    const [markets, pairs, balances] = await Promise.all([
+        listMarkets(db),
+        listPairs(db),
+        balancesOf(db, userId),
+    ]);
+    const wallets = markets.map((market) =>
+        walletView(
+            market,
+            balances[market.code] ?? '0',
+            pairs.filter(({ assetCode }) => assetCode === market.code),
+        ),
+    );
     return { nairaKobo: nairaKoboOf(balances), wallets };
 }

@@ -1,9 +1,9 @@
+import { code } from '@crypto-naira/shared/schemas/fields';
 import { z } from 'zod';
 import { balancesOf, nairaKoboOf } from '../../ledger/queries.js';
-import { found } from '../../refusals.js';
 import { Transaction, count, decimal, kobo, list, object, text } from '../../replies.js';
 import { depositAddress, virtualAccount } from '../incoming/destinations.js';
-import { findMarket } from '../prices/market.js';
+import { chooseNetwork } from '../incoming/networks.js';
 import { listTransactions } from '../transactions/queries.js';
 import { holdingsOf } from './holdings.js';
 
@@ -16,13 +16,17 @@ const Wallet = object({
     asset: object({
         code: text,
         name: text,
-        network: text,
-        networkName: text,
+        network: text.nullable().describe('Its default network'),
+        networkName: text.nullable(),
         decimals: count,
-        confirmations: count,
+        confirmations: count.nullable(),
         enabled: z.boolean(),
+        priced: z.boolean().describe('Whether it has ever had a price'),
         minTrade: decimal,
     }),
+    networks: z
+        .array(object({ network: text, name: text, confirmations: count, waitSeconds: count }))
+        .describe('The networks to offer for a deposit'),
 });
 
 export const walletRoutes = [
@@ -60,10 +64,11 @@ export const walletRoutes = [
     {
         method: 'get',
         path: '/wallets/:assetCode/address',
-        summary: "Get an asset's deposit address",
+        summary: "Get an asset's deposit address on a network, or on its default one",
+        query: z.object({ network: code('Choose a network.').toLowerCase().optional() }),
         reply: object({ address: text, network: text, memo: text.nullable() }),
-        async handle(ctx, { auth, params }) {
-            const { network } = found(await findMarket(ctx.db, params.assetCode), 'asset');
+        async handle(ctx, { auth, params, query }) {
+            const network = await chooseNetwork(ctx.db, params.assetCode, query.network);
             const { address, memo } = await depositAddress(ctx, auth.userId, network);
             return { address, network, memo };
         },

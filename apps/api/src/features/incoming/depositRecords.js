@@ -1,0 +1,96 @@
+import { CRYPTO_DIGITS, roundedDown } from '@crypto-naira/shared/amounts';
+import { formatCrypto } from '@crypto-naira/shared/format';
+import { sql } from 'kysely';
+import { recordChanges } from '../../db/changes.js';
+import { HOUSE, move, posting, walletOf } from '../../ledger/postings.js';
+import { advance, newTransaction } from '../../money/records.js';
+
+// The owner's transaction for a deposit that can be credited.
+
+export async function openDeposit(trx, at, { key, userId, currency, amount, decimals, worthKobo }) {
+    const deposit = newTransaction(at, {
+        userId,
+        type: 'deposit_crypto',
+        direction: 'in',
+        status: 'pending',
+        assetCode: currency,
+        cryptoAmount: roundedDown(amount, decimals),
+        nairaKobo: worthKobo ?? 0,
+        sourceKey: key,
+        details: { reportedAmount: amount },
+    });
+    await recordChanges(trx, { at, transactions: [deposit] });
+    return deposit;
+}
+
+/** Takes an uncredited transaction out of history, and frees its key, when the deposit proves to be another. */
+export function discardDeposit(trx, at, deposit) {
+    return advance(trx, at, deposit, deposit.status === 'failed' ? [] : ['failed'], {
+        failureReason: 'This deposit did not arrive as it was first reported.',
+        listing: 'hidden',
+        sourceKey: null,
+    });
+}
+
+/** Decimals past the asset's own cannot be credited, and stay with the house. */
+function creditOf({ id, userId, assetCode, cryptoAmount }, reportedAmount) {
+    return posting(id, 'open', [
+        move(HOUSE.custody, HOUSE.trading, roundedDown(reportedAmount, CRYPTO_DIGITS), assetCode),
+        move(HOUSE.trading, walletOf(userId), cryptoAmount, assetCode),
+    ]);
+}
+
+function noticesOf({ id, userId, status, listing, cryptoAmount, assetCode, details }, worthKobo) {
+    if (listing !== 'shown' || !details.wasMined) return [];
+    const amount = formatCrypto(cryptoAmount, assetCode);
+    const words =
+        status === 'completed'
+            ? {
+                  title: `${assetCode} received`,
+                  body: `${amount} is in your wallet.`,
+                  message: { kind: 'incoming', worthKobo },
+              }
+            : { title: 'Deposit dropped', body: `The network dropped your deposit of ${amount}.` };
+    return [{ userId, transactionId: id, ...words }];
+}
+
+/** A sender who raises the fee makes a new transaction, and may take the extra out of the amount. */
+async function hideReplaced(trx, userId) {
+    await sql`
+        update transactions dropped set listing = 'hidden'
+        where user_id = ${userId} and status = 'failed' and type = 'deposit_crypto'
+            and listing <> 'hidden' and details->'wasMined' = 'false'
+            and exists (
+                select from transactions later
+                where user_id = ${userId} and type = 'deposit_crypto' and status <> 'failed'
+                    and (created_at, seq) > (dropped.created_at, dropped.seq)
+                    and asset_code = dropped.asset_code
+                    and details#>'{deposit,network}' = dropped.details#>'{deposit,network}'
+                    and abs(crypto_amount - dropped.crypto_amount) <= dropped.crypto_amount / 10)
+    `.execute(trx);
+}
+
+/** Takes an uncredited deposit to where its latest report puts it. */
+export async function followDeposit(trx, at, deposit, arrival) {
+    const { status, progress, isSpam } = arrival;
+    const earlier = deposit.details.deposit;
+    const hasMoved = status !== deposit.status;
+    const updated = await advance(trx, at, deposit, hasMoved ? [status] : [], {
+        listing: isSpam ? 'quiet' : 'shown',
+        failureReason: status === 'failed' ? 'The network dropped this deposit.' : null,
+        details: {
+            deposit: progress,
+            wasMined:
+                deposit.details.wasMined ||
+                earlier?.confirmations > 0 ||
+                progress.confirmations > 0,
+        },
+    });
+    if (!earlier || status === 'failed') await hideReplaced(trx, deposit.userId);
+    if (!hasMoved || status === 'pending') return;
+    await recordChanges(trx, {
+        at,
+        postings: status === 'completed' ? [creditOf(updated, arrival.amount)] : [],
+        notifications: noticesOf(updated, arrival.worthKobo),
+    });
+}

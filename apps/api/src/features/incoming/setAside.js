@@ -1,0 +1,126 @@
+import { DAY, plus } from '@crypto-naira/service/time';
+import { CRYPTO_DIGITS, Decimal, NAIRA, roundedDown } from '@crypto-naira/shared/amounts';
+import { sql } from 'kysely';
+import { HOUSE, move } from '../../ledger/postings.js';
+import { recordForHouse } from '../../money/records.js';
+import { isSameArrival } from './arrivals.js';
+import { OBSTACLES } from './obstacles.js';
+
+function canBeBooked({ isListed, amount }) {
+    return isListed && Decimal(amount).e < CRYPTO_DIGITS;
+}
+
+function moveSuspense(trx, at, direction, { key, currency, amount }) {
+    const accounts = [currency === NAIRA ? HOUSE.bank : HOUSE.custody, HOUSE.suspense];
+    if (direction === 'out') accounts.reverse();
+    const moved = move(...accounts, roundedDown(amount, CRYPTO_DIGITS), currency);
+    return recordForHouse(trx, at, { type: 'suspense', direction, details: { key } }, [moved]);
+}
+
+/** Anyone can send spam for nothing, so all of a network's shares one item. */
+function itemFor({ key, userId, isSpam, network }, summary) {
+    return isSpam
+        ? {
+              key: `spam on ${network}`,
+              kind: 'spam',
+              summary: `Unknown tokens or dust on ${network}. Each owner's page lists theirs. The latest: ${summary}`,
+          }
+        : { key, kind: 'not_credited', summary, userId };
+}
+
+async function addToItem(trx, at, item) {
+    const count = sql`case when attention_items.handled_at is null then attention_items.count + 1 else 1 end`;
+    await trx
+        .insertInto('attentionItems')
+        .values({ ...item, createdAt: at })
+        .onConflict((conflict) =>
+            conflict.column('key').doUpdateSet({ count, summary: item.summary, handledAt: null }),
+        )
+        .execute();
+}
+
+async function takeFromItem(trx, key) {
+    await trx
+        .updateTable('attentionItems')
+        .set({ count: sql`count - 1` })
+        .where('key', '=', key)
+        .execute();
+    await trx.deleteFrom('attentionItems').where('key', '=', key).where('count', '=', 0).execute();
+}
+
+function wasToldOfSpam(trx, at, userId) {
+    return trx
+        .selectFrom('setAsides')
+        .select('key')
+        .where('userId', '=', userId)
+        .where('toldOfSpamAt', '>', plus(at, -DAY))
+        .executeTakeFirst();
+}
+
+async function tellOwner(trx, at, { userId, obstacle, isSpam }) {
+    if (!userId || !obstacle.told || (isSpam && (await wasToldOfSpam(trx, at, userId)))) return {};
+    const { id } = await trx
+        .insertInto('notifications')
+        .values({ userId, title: 'Deposit not credited', body: obstacle.told, createdAt: at })
+        .returning('id')
+        .executeTakeFirst();
+    return { notificationId: id, toldOfSpamAt: isSpam ? at : undefined };
+}
+
+/** Nothing may go on reading as received once it is not. */
+async function withdraw(trx, { itemKey, notificationId }) {
+    await takeFromItem(trx, itemKey);
+    await trx
+        .updateTable('notifications')
+        .set({
+            title: 'Deposit dropped',
+            body: 'The network dropped a transfer that we could not have credited.',
+        })
+        .where('id', '=', notificationId)
+        .execute();
+}
+
+/** Brings support's list, the owner's notice and `suspense` into line with an arrival's latest report. */
+export async function setAside(trx, at, arrival, earlier) {
+    const { key, userId, currency, amount, status } = arrival;
+    const obstacle = arrival.obstacle ?? OBSTACLES.setAsideBefore;
+    const wasShown = earlier && earlier.status !== 'failed';
+    const stands = wasShown && status !== 'failed' && isSameArrival(earlier, arrival);
+    let row = { key, userId, currency, amount, status, updatedAt: at };
+
+    if (wasShown && !stands) {
+        await withdraw(trx, earlier);
+        if (earlier.inSuspense) await moveSuspense(trx, at, 'out', earlier);
+    }
+    if (!stands) {
+        const summary = `${arrival.summary} was not credited: ${obstacle.reason}.`;
+        const item = itemFor(arrival, summary);
+        row = { ...row, summary, itemKey: item.key, inSuspense: false, notificationId: null };
+        if (status !== 'failed') {
+            await addToItem(trx, at, item);
+            row = { ...row, ...(await tellOwner(trx, at, { ...arrival, obstacle })) };
+        }
+    }
+    if (status === 'completed' && canBeBooked(arrival) && !(stands && earlier.inSuspense)) {
+        await moveSuspense(trx, at, 'in', arrival);
+        row.inSuspense = true;
+    }
+    await (
+        earlier
+            ? trx.updateTable('setAsides').set(row).where('key', '=', key)
+            : trx.insertInto('setAsides').values({ ...row, createdAt: at })
+    ).execute();
+}
+
+/** What came for a user and was not credited, for support. Real money comes before spam. */
+export function setAsidesOf(db, userId) {
+    return db
+        .selectFrom('setAsides')
+        .select(['key as id', 'summary', 'status', 'inSuspense', 'createdAt'])
+        .where('userId', '=', userId)
+        .where('status', '<>', 'failed')
+        .orderBy('inSuspense', 'desc')
+        .orderBy('createdAt', 'desc')
+        .limit(100)
+        .execute();
+}
