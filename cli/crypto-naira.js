@@ -5,6 +5,7 @@ import { Refusal } from '@crypto-naira/shared/refusal';
 import { Command } from 'commander';
 import { readSettings } from '../apps/api/src/settings.js';
 import { adminCommand } from './admin.js';
+import { gatewayCommand } from './gateway.js';
 
 const SETTINGS_HELP = `
 Settings are environment variables:
@@ -54,6 +55,7 @@ program
         runUntilStopped(await startRails(sandboxSettings()));
     });
 
+program.addCommand(gatewayCommand());
 program.addCommand(adminCommand());
 
 try {

@@ -31,10 +31,13 @@ export async function openPostgres({ databaseUrl, databasePoolSize, schema }, lo
         await pool.end();
         throw new SetupError(`DATABASE_URL does not answer: ${error.message || error.code}.`);
     }
-    const signals = await createSharedSignals(() => new pg.Client(connection), log);
+    const createClient = () => new pg.Client(connection);
+    const signals = await createSharedSignals(createClient, log);
     return {
         pool,
         signals,
+        /** A connection outside the pool, not yet opened. */
+        createClient,
         /** Runs a set-up task while no other process runs one. */
         async alone(task) {
             const holder = await pool.connect();

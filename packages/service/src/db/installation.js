@@ -1,0 +1,20 @@
+import { SetupError } from '../setupError.js';
+
+/**
+ * The row that the first start left in `installation`, which is `values` if this is that start.
+ * Sandbox money must never become real, so a database opens only in the mode that made it.
+ */
+export async function claimInstallation(db, values) {
+    await db
+        .insertInto('installation')
+        .values(values)
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    const stored = await db.selectFrom('installation').selectAll().executeTakeFirst();
+    if (stored.mode !== values.mode) {
+        throw new SetupError(
+            `This database was made in ${stored.mode} mode, and MODE is ${values.mode}.`,
+        );
+    }
+    return stored;
+}
