@@ -1,7 +1,13 @@
 import { writeFileSync } from 'node:fs';
+import { railsOpenApiDocument } from '@crypto-naira/rails/openapi';
 import { openApiDocument } from '../apps/api/src/openapi.js';
 
-writeFileSync(
-    new URL('../docs/openapi.json', import.meta.url),
-    `${JSON.stringify(openApiDocument(), null, 2)}\n`,
-);
+function publish(name, document) {
+    writeFileSync(
+        new URL(`../docs/${name}`, import.meta.url),
+        `${JSON.stringify(document, null, 2)}\n`,
+    );
+}
+
+publish('openapi.json', openApiDocument());
+publish('rails-openapi.json', railsOpenApiDocument());

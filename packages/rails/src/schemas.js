@@ -12,7 +12,8 @@ export const text = z.string().transform((value) =>
 export const name = text.refine(Boolean);
 export const decimal = z.string().regex(/^\d{1,18}(\.\d{1,40})?$/);
 const time = z.string().datetime({ offset: true }).pipe(z.coerce.date());
-const kobo = z.number().int().positive().safe();
+const whole = z.number().int().max(Number.MAX_SAFE_INTEGER);
+const kobo = whole.positive();
 
 // A faulty extra must not hide a definite status.
 const extra = text.nullish().catch(undefined);
@@ -40,7 +41,7 @@ export const address = z.object({ address: name, memo: text.nullish() });
 export const virtualAccount = z.object({ accountNumber: name, bankName: name });
 export const customer = z.object({ name });
 export const networks = z.object({ pairs: z.array(z.object({ assetCode: name, network: name })) });
-export const float = z.object({ balanceKobo: z.number().int().safe() });
+export const float = z.object({ balanceKobo: whole });
 
 export const billers = z.object({
     billers: z.array(
@@ -62,7 +63,7 @@ export const deposit = z.object({
     index: z.number().int().nonnegative(),
     // Any token can be sent to us, so this takes any uint256 at any number of decimals.
     amount: z.string().regex(/^\d{1,78}(\.\d{1,78})?$/),
-    confirmations: z.number().int().nonnegative().safe(),
+    confirmations: whole.nonnegative(),
     dropped: z.boolean().nullish(),
     contract: extra,
 });
