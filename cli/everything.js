@@ -7,8 +7,11 @@ import { seedDemo } from './demo.js';
 
 /** Runs the API and the worker here, and the rails in a process of their own. */
 export async function startEverything(settings) {
+    const env = Object.fromEntries(
+        Object.entries(process.env).filter(([name]) => !/^RAILS_\w*URL$/.test(name)),
+    );
     // The rails end when this process does, even if it is killed.
-    const rails = fork(new URL('crypto-naira.js', import.meta.url), ['rails']);
+    const rails = fork(new URL('crypto-naira.js', import.meta.url), ['rails'], { env });
     rails.once('exit', (code) => code && process.exit(code));
     await once(rails, 'message');
 

@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { PARTS } from '@crypto-naira/rails/protocol';
 import { lockDirectory } from '@crypto-naira/service/db/directoryLock';
 import { listen } from '@crypto-naira/service/listen';
 import { repeat } from '@crypto-naira/service/repeat';
@@ -23,7 +24,9 @@ export async function startRails(settings) {
         apiUrl: () => localUrl(host, port),
         webhookSecret: railsWebhookSecret,
     });
-    const app = createSandboxApp(world, { token: railsToken, appUrl: publicUrl });
+    const ownUrls = [settings.railsUrl, localUrl(host, sandboxPort)];
+    const elsewhere = PARTS.filter((part) => !ownUrls.includes(settings.railsUrls[part]));
+    const app = createSandboxApp(world, { token: railsToken, appUrl: publicUrl, elsewhere });
     await listen(app, { host, port: sandboxPort }, 'SANDBOX_PORT');
     return repeat('sending events', TICK_MS, console, world.tick);
 }

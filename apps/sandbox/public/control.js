@@ -125,6 +125,10 @@ function showSwitches() {
 }
 
 function show() {
+    for (const node of document.querySelectorAll('[data-needs]'))
+        node.hidden = state.elsewhere.includes(node.dataset.needs);
+    for (const node of document.querySelectorAll('[data-without]'))
+        node.hidden = !state.elsewhere.includes(node.dataset.without);
     for (const node of document.querySelectorAll('[data-demo]'))
         node.textContent = state.demo?.[node.dataset.demo] ?? '…';
     byId('messages').replaceChildren(...state.messages.map(messageRow));

@@ -27,7 +27,11 @@
                         Tap <b>Create account</b>. Any phone number works, such as 0803 000 0001.
                         The code arrives under Messages.
                     </li>
-                    <li>
+                    <li data-without="chains" hidden>
+                        Open <b>Wallets</b>, <b>USDT</b>, <b>Receive</b>, then send coins to that
+                        address on the chain, as the terminal shows.
+                    </li>
+                    <li data-needs="chains">
                         Open <b>Wallets</b>, <b>USDT</b>, <b>Receive</b>, then press
                         <b>Send crypto</b> here.
                     </li>
@@ -74,7 +78,7 @@
                     data-empty="Payouts that reach a bank show here."
                 ></ul>
             </section>
-            <section>
+            <section data-needs="chains">
                 <h2>Send me crypto</h2>
                 <form id="deposits">
                     <label
@@ -135,7 +139,7 @@
                         </select></label
                     >
                     <label>Bills<select id="bill-mode"></select></label>
-                    <label
+                    <label data-needs="prices"
                         >Prices<select id="price-mode">
                             <option>fixed</option>
                             <option>moving</option>

@@ -5,10 +5,15 @@ import { ZodError } from 'zod';
 import { controlRoutes } from './controlRoutes.js';
 import { railsHandlers } from './handlers.js';
 
-export function createSandboxApp(world, { token, appUrl }) {
+/** `elsewhere` lists the parts that the API takes from another connector. */
+export function createSandboxApp(world, { token, appUrl, elsewhere = [] }) {
     return express()
         .disable('etag')
-        .use('/control', express.json({ limit: '64kb' }), controlRoutes(world, appUrl))
+        .use(
+            '/control',
+            express.json({ limit: '64kb' }),
+            controlRoutes(world, { appUrl, elsewhere }),
+        )
         .get(
             ['/', '/control.js', '/control.css'],
             express.static(fileURLToPath(new URL('../public', import.meta.url))),

@@ -42,14 +42,14 @@ const transferSchema = z.object({
 
 const newest = (rows) => rows.slice(-SHOWN_ROWS).reverse();
 
-function stateOf(world, appUrl) {
+function stateOf(world, setup) {
     const shown = (payment) => ({
         ...payment,
         amount: formatNaira(payment.amountKobo),
         bankName: BANKS.find((bank) => bank.code === payment.bankCode)?.name,
     });
     return {
-        appUrl,
+        ...setup,
         banks: BANKS,
         pairs: PAIRS,
         demo: world.notes.get('demo') ?? null,
@@ -68,9 +68,9 @@ function stateOf(world, appUrl) {
 }
 
 /** What the control page does to the outside world. */
-export function controlRoutes(world, appUrl) {
+export function controlRoutes(world, setup) {
     const router = express.Router();
-    router.get('/state', (_req, res) => res.json(stateOf(world, appUrl)));
+    router.get('/state', (_req, res) => res.json(stateOf(world, setup)));
     router.put('/demo', (req, res) =>
         res.json(world.notes.set('demo', z.record(z.string()).parse(req.body))),
     );
@@ -92,6 +92,12 @@ export function controlRoutes(world, appUrl) {
         });
     }
     router.post('/deposits', ({ body }, res) => {
+        if (setup.elsewhere.includes('chains'))
+            return res
+                .status(409)
+                .json({
+                    message: 'Deposits come from RAILS_CHAINS_URL, so send coins on its chain.',
+                });
         const deposit = depositSchema.parse(body);
         const asset = { code: deposit.assetCode, decimals: 18 };
         const amount = typed((text) => parseCrypto(text, asset), 'Enter an amount.').parse(
