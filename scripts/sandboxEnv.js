@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sandboxClient } from '../cli/sandboxClient.js';
+import { copyEmptyPglite } from './emptyPglite.js';
 import { createDatabase } from './postgres.js';
 import { freePort } from './processes.js';
 
@@ -14,12 +15,14 @@ export function scratchFolder() {
 
 /** Settings for a sandbox of its own: PGlite, or a new database on the PostgreSQL at `serverUrl`. */
 export async function sandboxEnv(serverUrl) {
+    const dataDir = scratchFolder();
+    if (!serverUrl) await copyEmptyPglite(dataDir);
     return {
         MODE: 'sandbox',
         HOST: '127.0.0.1',
         PORT: String(await freePort()),
         SANDBOX_PORT: String(await freePort()),
-        DATA_DIR: scratchFolder(),
+        DATA_DIR: dataDir,
         DATABASE_URL: serverUrl ? await createDatabase(serverUrl) : '',
         RATE_LIMIT_PER_MINUTE: '1000000000',
     };
