@@ -1,4 +1,5 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { startStopwatch } from '../platform/stopwatch';
 import { api } from './client';
 import { keys } from './keys';
 
@@ -18,8 +19,15 @@ export function usePages(queryKey, name, params, options) {
     });
 }
 
+async function fetchPrices() {
+    const stopwatch = startStopwatch();
+    return { ...(await api.get('/prices')), stopwatch };
+}
+
 // What several features read.
 export const useMe = () => useGet(keys.me, '/me');
 export const useLimits = () => useGet(keys.limits, '/limits');
 export const useWallets = (options) =>
     useGet(keys.wallets, '/wallets', { refetchInterval: 30_000, ...options });
+export const usePrices = (options) =>
+    useQuery({ queryKey: keys.prices, queryFn: fetchPrices, retry: false, ...options });

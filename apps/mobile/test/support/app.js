@@ -44,6 +44,11 @@ export async function tap(name) {
     await pass(100);
 }
 
+export async function choose(name) {
+    fireEvent.press(screen.getAllByRole('radio', { name }).at(-1));
+    await pass(100);
+}
+
 export async function type(label, text, thenMs = 500) {
     fireEvent.changeText(screen.getByLabelText(label), text);
     await pass(thenMs);

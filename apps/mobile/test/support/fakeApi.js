@@ -9,9 +9,9 @@ import { http } from '../../src/api/http';
 const ASSET = {
     code: 'ETH',
     name: 'Ethereum',
-    networkName: 'Ethereum',
     decimals: 18,
     enabled: true,
+    priced: true,
     minTrade: '0.0002',
 };
 const PRICE = { assetCode: 'ETH', priceUsd: '3000', usdNgn: '1500' };
@@ -22,7 +22,29 @@ const ACCOUNT = {
     accountNumber: '0123456789',
     accountName: 'TEST HOLDER',
 };
-const SERVER_TIME = '2027-03-01T09:00:00.000Z';
+export const SERVER_TIME = '2027-03-01T09:00:00.000Z';
+
+export const NETWORKS = {
+    tron: { network: 'tron', name: 'Tron (TRC20)', confirmations: 20, waitSeconds: 60 },
+    bsc: { network: 'bsc', name: 'BNB Smart Chain (BEP20)', confirmations: 15, waitSeconds: 12 },
+    ethereum: {
+        network: 'ethereum',
+        name: 'Ethereum (ERC20)',
+        confirmations: 12,
+        waitSeconds: 144,
+    },
+};
+
+export function wallet(code, { asset, ...more } = {}) {
+    return {
+        assetCode: code,
+        balance: '0',
+        valueKobo: 0,
+        networks: [NETWORKS.ethereum],
+        asset: { ...ASSET, code, ...asset },
+        ...more,
+    };
+}
 
 export const NO_SIGNAL = Symbol('no reply');
 
@@ -88,7 +110,7 @@ export function fakeApi({ balance = '20' } = {}) {
         }),
         'get /wallets': () => ({
             nairaKobo: 0,
-            wallets: [{ assetCode: 'ETH', balance, valueKobo: 0, asset: ASSET }],
+            wallets: [wallet('ETH', { balance })],
         }),
         'get /prices': () => ({
             prices: [{ ...PRICE, fetchedAt: SERVER_TIME }],

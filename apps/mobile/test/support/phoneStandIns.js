@@ -18,6 +18,7 @@ jest.mock('react-native-gesture-handler', () => ({
     GestureHandlerRootView: 'GestureHandlerRootView',
 }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ useFonts: () => [true] }));
 jest.mock('expo-print', () => ({

@@ -1,9 +1,9 @@
-import { formatNaira } from '@crypto-naira/shared/format';
+import { formatCrypto, formatNaira } from '@crypto-naira/shared/format';
 import { useNavigation } from '@react-navigation/native';
 import { keys } from '../../api/keys';
-import { useGet, useMe } from '../../api/queries';
-import { LastUpdated } from '../../components/LastUpdated';
+import { useGet, useMe, useWallets } from '../../api/queries';
 import { ReceiptText } from '../../components/icons';
+import { LastUpdated } from '../../components/LastUpdated';
 import {
     Button,
     Card,
@@ -21,6 +21,7 @@ import { useIsOnline } from '../../stores/connection';
 import { CheckingNotice } from '../confirm/CheckingNotice';
 import { BellButton } from '../notifications/BellButton';
 import { TransactionRow } from '../transactions/TransactionRow';
+import { isHeld, isPriced } from '../wallets/offered';
 import { QuickActions } from './QuickActions';
 
 function Amount({ label, kobo, variant }) {
@@ -39,6 +40,16 @@ function Amount({ label, kobo, variant }) {
             </Text>
         </Stack>
     );
+}
+
+function Uncounted() {
+    const { data } = useWallets({ refetchInterval: false });
+    const unpriced = data?.wallets.filter((wallet) => isHeld(wallet) && !isPriced(wallet)) ?? [];
+    return unpriced.map(({ assetCode, balance }) => (
+        <Text key={assetCode} variant="small" tone="quiet">
+            Plus {formatCrypto(balance, assetCode)}, which has no price yet
+        </Text>
+    ));
 }
 
 function Section({ title, action, transactions, opens }) {
@@ -68,6 +79,7 @@ function Overview({ home: { nairaKobo, cryptoValueKobo, transactions, pending } 
         <>
             <Card>
                 <Amount label="Crypto value" kobo={cryptoValueKobo} variant="display" />
+                <Uncounted />
                 <Inline spread>
                     <Amount label="Naira balance" kobo={nairaKobo} variant="title" />
                     <Button kind="link" label="Add naira" onPress={() => navigate('Fund')} />

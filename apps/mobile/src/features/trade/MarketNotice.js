@@ -2,6 +2,11 @@ import { Notice } from '../../components/ui';
 
 /** Why an asset cannot be traded now, or null if it can. `market` comes from usePrice. */
 export function marketProblem(asset, { isUnavailable, isPaused }) {
+    if (asset.priced === false)
+        return [
+            `${asset.code} has no price yet`,
+            'Your balance is safe. Trading starts when it has one.',
+        ];
     if (isUnavailable) return ['Prices unavailable', 'Trading starts again when they are back.'];
     if (isPaused) return ['Trading is paused', 'Your balances are safe.'];
     return asset.enabled ? null : [`${asset.code} is not traded now`, 'Your balance is safe.'];

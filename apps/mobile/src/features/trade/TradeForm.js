@@ -6,11 +6,12 @@ import { useLimits } from '../../api/queries';
 import { Button, Notice, Screen, Text } from '../../components/ui';
 import { useIsOnline } from '../../stores/connection';
 import { ConfirmSheet } from '../confirm/ConfirmSheet';
-import { RefusalNotice } from '../confirm/RefusalNotice';
 import { hasRunOut, useSecondsLeft } from '../confirm/countdown';
+import { RefusalNotice } from '../confirm/RefusalNotice';
 import { useConfirm } from '../confirm/useConfirm';
 import { shortOfNaira } from '../confirm/useNairaPayment';
 import { AssetChips, useChosenWallet } from '../wallets/AssetChips';
+import { canReceive } from '../wallets/offered';
 import { AmountFields, Breakdown, proceedsOf } from './AmountFields';
 import { MarketNotice, marketProblem } from './MarketNotice';
 import { useAmounts } from './useAmounts';
@@ -47,9 +48,10 @@ function Countdown({ countdown }) {
     );
 }
 
-function NothingToSell({ assetCode }) {
+function NothingToSell({ wallet }) {
     const { navigate } = useNavigation();
-    const actions = ['Receive', 'Buy'].map((route) => [
+    const { assetCode } = wallet;
+    const actions = (canReceive(wallet) ? ['Receive', 'Buy'] : ['Buy']).map((route) => [
         `${route} ${assetCode}`,
         () => navigate(route, { assetCode }),
     ]);
@@ -141,7 +143,7 @@ export function TradeForm({ side, holdings, start = {}, order, children }) {
         <Screen title={words.title} footer={footer}>
             <AssetChips wallets={holdings.wallets} chosen={wallet} onChange={changeAsset} />
             <MarketNotice asset={asset} market={amounts} />
-            {side === 'sell' && wallet.balance === '0' && <NothingToSell assetCode={assetCode} />}
+            {side === 'sell' && wallet.balance === '0' && <NothingToSell wallet={wallet} />}
             <AmountFields
                 side={side}
                 assetCode={assetCode}

@@ -3,8 +3,15 @@ import { Button, Facts, Loaded, Notice, Screen } from '../../components/ui';
 import { useElapsed } from '../../hooks/useElapsed';
 import { buzz } from '../../platform/haptics';
 import { startStopwatch } from '../../platform/stopwatch';
+import {
+    HelpButton,
+    ReceiptButton,
+    SellAgainButton,
+    SellNowButton,
+    canSellAgain,
+    useCanSellNow,
+} from './actions';
 import { Outcome } from './Outcome';
-import { HelpButton, ReceiptButton, SellAgainButton, canSellAgain } from './actions';
 import { useLiveTransaction } from './useLiveTransaction';
 
 const SLOW_AFTER_MS = 8000;
@@ -15,6 +22,7 @@ export function ResultScreen({ navigation, route }) {
     const query = useLiveTransaction(id, known);
     const [opened] = useState(startStopwatch);
     const isSlow = useElapsed(opened, (ms) => !isFresh || ms > SLOW_AFTER_MS);
+    const canSellNow = useCanSellNow(query.data);
     const status = query.data?.status;
     useEffect(() => {
         if (BUZZES[status]) buzz(BUZZES[status]);
@@ -28,8 +36,14 @@ export function ResultScreen({ navigation, route }) {
             onPress={() => navigation.replace('Transaction', { id })}
         />
     );
+    const footer = (
+        <>
+            {canSellNow && <SellNowButton transaction={query.data} />}
+            <Button kind={canSellNow ? 'secondary' : 'primary'} label="Done" onPress={done} />
+        </>
+    );
     return (
-        <Screen title="Result" action={details} footer={<Button label="Done" onPress={done} />}>
+        <Screen title="Result" action={details} footer={footer}>
             {isEarlier && (
                 <Notice tone="info" title="This is your earlier payment">
                     It had reached us after all, so the one that you just confirmed was not sent.

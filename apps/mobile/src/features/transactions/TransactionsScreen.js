@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { keys } from '../../api/keys';
 import { usePages } from '../../api/queries';
-import { LastUpdated } from '../../components/LastUpdated';
 import { ReceiptText } from '../../components/icons';
-import { Chips, Empty, ListScreen } from '../../components/ui';
-import { TransactionRow } from './TransactionRow';
+import { LastUpdated } from '../../components/LastUpdated';
+import { Chips, Empty, ListScreen, Text } from '../../components/ui';
 import { STATUSES } from './describe';
+import { TransactionRow } from './TransactionRow';
 
 const TYPES = [
     [undefined, 'All types'],
@@ -62,6 +62,11 @@ export function TransactionsScreen() {
                 onChange={(status) => setFilters({ ...filters, status })}
             />
             <LastUpdated query={query} />
+            {query.data?.some(({ quiet }) => quiet) && (
+                <Text variant="small" tone="quiet">
+                    Deposits worth under ₦10 are credited too, and show only here.
+                </Text>
+            )}
         </ListScreen>
     );
 }

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { useWallets } from '../../api/queries';
 import { Share2 } from '../../components/icons';
 import { Button, Notice } from '../../components/ui';
 import { sharePdf } from '../../platform/share';
 import { useConnection, useIsOnline } from '../../stores/connection';
 import { helpWith } from '../support/drafts';
+import { canSell, findWallet } from '../wallets/offered';
 import { receiptHtml } from './receipt';
 
 export function ReceiptButton({ transaction }) {
@@ -49,6 +51,25 @@ export function SellAgainButton({ transaction: { status, assetCode, cryptoAmount
                     [choice]: bank.bankAccountId,
                 })
             }
+        />
+    );
+}
+
+/** Whether a transaction is a credited deposit that is large enough to sell, and still in the wallet. */
+export function useCanSellNow(transaction) {
+    const isCredited = transaction?.type === 'deposit_crypto' && transaction.status === 'completed';
+    const { data } = useWallets({ enabled: isCredited });
+    const wallet = isCredited && data && findWallet(data.wallets, transaction.assetCode);
+    return Boolean(wallet) && canSell(wallet, transaction.cryptoAmount);
+}
+
+export function SellNowButton({ transaction: { assetCode, cryptoAmount } }) {
+    const { navigate } = useNavigation();
+    return (
+        <Button
+            label="Sell now"
+            disabled={!useIsOnline()}
+            onPress={() => navigate('Sell', { assetCode, cryptoAmount })}
         />
     );
 }

@@ -17,6 +17,19 @@ export const STATUSES = {
     reversed: { label: 'Reversed', tone: 'info' },
 };
 
+// History outlives the pairs that are on offer, so it cannot take these names from the wallets.
+const NETWORK_NAMES = {
+    bitcoin: 'Bitcoin',
+    tron: 'Tron (TRC20)',
+    bsc: 'BNB Smart Chain (BEP20)',
+    ethereum: 'Ethereum (ERC20)',
+};
+
+export const networkOf = ({ network }) => NETWORK_NAMES[network] ?? network;
+
+export const progressOf = ({ confirmations, requiredConfirmations }) =>
+    `${Math.min(confirmations, requiredConfirmations)} of ${requiredConfirmations} confirmations`;
+
 /** The amount that the user thinks of it by. */
 export function mainAmount({ type, cryptoAmount, assetCode, payoutKobo, nairaKobo }) {
     return type === 'deposit_crypto'
@@ -67,6 +80,7 @@ export function factsOf(transaction) {
         ...partyFacts(transaction),
         ['Note', note],
         ['Token', token && formatPowerToken(token)],
+        ['Network', deposit && networkOf(deposit)],
         ['Chain transaction', deposit?.txid],
         ['Reference', reference],
         ['NIP session id', sessionId],
@@ -120,9 +134,7 @@ function depositSteps({ status, timeline, deposit }) {
             at: step.at,
             tone: step.status === 'failed' ? 'bad' : 'good',
         })),
-        status === 'pending' && {
-            label: `${deposit.confirmations} of ${deposit.requiredConfirmations} confirmations…`,
-        },
+        status === 'pending' && { label: `${progressOf(deposit)}…` },
     ];
 }
 

@@ -1,15 +1,11 @@
 import { useState } from 'react';
 import { Chips } from '../../components/ui';
+import { findWallet, mostValuable } from './offered';
 
 /** The chosen wallet: at first the one asked for, or else the most valuable. */
 export function useChosenWallet(wallets, askedCode) {
-    const [code, setCode] = useState(
-        () =>
-            askedCode ??
-            wallets.reduce((best, each) => (each.valueKobo > best.valueKobo ? each : best))
-                .assetCode,
-    );
-    return [wallets.find(({ assetCode }) => assetCode === code), setCode];
+    const [code, setCode] = useState(() => askedCode ?? mostValuable(wallets).assetCode);
+    return [findWallet(wallets, code) ?? mostValuable(wallets), setCode];
 }
 
 export function AssetChips({ wallets, chosen, onChange }) {

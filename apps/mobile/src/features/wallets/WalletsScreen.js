@@ -7,6 +7,7 @@ import { useIsOnline } from '../../stores/connection';
 import { MarketNotice, marketProblem } from '../trade/MarketNotice';
 import { usePrice } from '../trade/usePrice';
 import { AssetChips, useChosenWallet } from './AssetChips';
+import { canReceive, isPriced } from './offered';
 import { PriceChart } from './PriceChart';
 import { WithWallets } from './WithWallets';
 
@@ -31,7 +32,9 @@ function Wallets({ wallets, query }) {
                         {formatCrypto(balance, assetCode)}
                     </Text>
                     <Text tone="quiet" figures>
-                        Worth {formatNaira(valueKobo)}
+                        {isPriced(wallet)
+                            ? `Worth ${formatNaira(valueKobo)}`
+                            : 'No naira value yet'}
                     </Text>
                 </Stack>
                 <Inline wrap>
@@ -39,6 +42,7 @@ function Wallets({ wallets, query }) {
                         grow
                         kind="secondary"
                         label="Receive"
+                        disabled={!canReceive(wallet)}
                         onPress={() => navigate('Receive', { assetCode })}
                     />
                     <Button
@@ -55,20 +59,27 @@ function Wallets({ wallets, query }) {
                         onPress={() => navigate('Sell', { assetCode })}
                     />
                 </Inline>
+                {!canReceive(wallet) && (
+                    <Text variant="small" tone="quiet">
+                        We are not taking {assetCode} deposits now.
+                    </Text>
+                )}
             </Card>
             <MarketNotice asset={asset} market={market} />
-            <Card>
-                <Facts
-                    facts={[
-                        [
-                            `Price of 1 ${assetCode}`,
-                            market.price ? formatRate(midRate(market.price)) : '…',
-                            { strong: true },
-                        ],
-                    ]}
-                />
-                <PriceChart assetCode={assetCode} />
-            </Card>
+            {isPriced(wallet) && (
+                <Card>
+                    <Facts
+                        facts={[
+                            [
+                                `Price of 1 ${assetCode}`,
+                                market.price ? formatRate(midRate(market.price)) : '…',
+                                { strong: true },
+                            ],
+                        ]}
+                    />
+                    <PriceChart assetCode={assetCode} />
+                </Card>
+            )}
         </Screen>
     );
 }

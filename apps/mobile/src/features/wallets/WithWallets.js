@@ -1,13 +1,30 @@
 import { useWallets } from '../../api/queries';
-import { Loaded, Screen } from '../../components/ui';
+import { Clock } from '../../components/icons';
+import { Empty, Loaded, Screen } from '../../components/ui';
+import { isListed } from './offered';
 
-/** Renders the screen `children(holdings, query)`, or its loading or error state under the same title. */
+/**
+ * Renders the screen `children(holdings, query)` with the wallets on offer. While there are none, it
+ * renders the loading, error or empty state under the same title.
+ */
 export function WithWallets({ children, ...screen }) {
     const query = useWallets();
-    if (query.data) return children(query.data, query);
+    const wallets = query.data?.wallets.filter(isListed) ?? [];
+    if (wallets.length > 0) return children({ ...query.data, wallets }, query);
     return (
         <Screen {...screen}>
-            <Loaded query={query} />
+            <Loaded query={query}>
+                {() => (
+                    <Empty
+                        icon={Clock}
+                        title="Prices unavailable"
+                        action="Try again"
+                        onAction={query.refetch}
+                    >
+                        Coins show here as soon as we have their prices.
+                    </Empty>
+                )}
+            </Loaded>
         </Screen>
     );
 }
