@@ -5,16 +5,20 @@ import { localUrl } from '@crypto-naira/service/settings';
 import { startServer } from '../apps/api/src/server.js';
 import { seedDemo } from './demo.js';
 
-/** Runs the API and the worker here, and the rails in a process of their own. */
-export async function startEverything(settings) {
-    const env = Object.fromEntries(
-        Object.entries(process.env).filter(([name]) => !/^RAILS_\w*URL$/.test(name)),
-    );
-    // The rails end when this process does, even if it is killed.
+/** Runs the sandbox's rails in a process that ends when this one does, even if this one is killed. */
+export async function forkRails(env) {
     const rails = fork(new URL('crypto-naira.js', import.meta.url), ['rails'], { env });
     rails.once('exit', (code) => code && process.exit(code));
     await once(rails, 'message');
+}
 
+/** Runs the API and the worker here, and the rails in a process of their own. */
+export async function startEverything(settings) {
+    await forkRails(
+        Object.fromEntries(
+            Object.entries(process.env).filter(([name]) => !/^RAILS_\w*URL$/.test(name)),
+        ),
+    );
     const railsUrl = localUrl(settings.host, settings.sandboxPort);
     const server = await startServer({ ...settings, railsUrls: everyPartAt(railsUrl) });
     await seedDemo(server.ctx, railsUrl);

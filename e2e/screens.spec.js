@@ -131,7 +131,41 @@ for (const [look, options] of Object.entries(LOOKS)) {
             await phone.choose('ETH');
             await inspect('wallets');
             await phone.tap('Receive');
+            await inspect('receive-one-network');
+        });
+
+        test('receiving', async ({ page, phone, stack }) => {
+            const inspect = inspector(page);
+            const user = await stack.newUser();
+            const report = (amount, more) =>
+                user.receive('USDT', amount, {
+                    network: 'ethereum',
+                    txid: user.id + amount,
+                    ...more,
+                });
+            await user.receive('TRX', '0.000001');
+            await phone.signIn(user);
+            await phone.tap('Receive');
             await inspect('receive');
+            await phone.choose(/ERC20/);
+            await report('120.5', { confirmations: 7 });
+            await phone.sees('7 of 12');
+            await inspect('receive-confirming');
+            await report('120.5');
+            await phone.tap('Dismiss');
+            await phone.sees('Sell now');
+            await inspect('receive-arrived');
+            await report('40', { confirmations: 1 });
+            await report('40', { confirmations: 0, dropped: true });
+            await phone.tap('Dismiss');
+            await inspect('receive-dropped');
+            await phone.tap('See all 2 deposits');
+            await inspect('receive-all');
+            for (const tap of ['Close', 'Back', 'Transactions']) await phone.tap(tap);
+            await phone.choose('Deposits');
+            await inspect('deposits');
+            await phone.tap(/Received USDT/);
+            await inspect('deposit');
         });
 
         test('the rest of the wallet', async ({ page, phone, stack }) => {

@@ -27,7 +27,7 @@ test('checks 1 and 11: a new user follows the sandbox page from sign-up to a pai
     await phone.sees('Send only USDT on the Tron (TRC20) network');
     await expect(phone.field('QR code of the address')).toBeVisible();
     await phone.tap('Copy address');
-    const address = await phone.text(/^test_T/).innerText();
+    const address = await phone.text(/^test_T\w+$/).innerText();
     await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(address);
     await expect(page.getByLabel('To address')).toHaveValue(address);
     await page.getByRole('button', { name: 'Send crypto' }).click();

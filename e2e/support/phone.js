@@ -21,6 +21,11 @@ export function phoneOn(root, stack) {
             await phone.tap(new RegExp(`^${label}:`));
             await phone.tap(new RegExp(`^${option}`));
         },
+        /** Taps a Copy button, and gives what is then on the clipboard. */
+        async copy(name) {
+            await phone.tap(name);
+            return phone.button('Copied').evaluate(() => navigator.clipboard.readText());
+        },
         async signIn({ phone: contact }, password = PASSWORD) {
             if (root.url?.() === 'about:blank') await root.goto(stack.appUrl);
             await phone.tap('Sign in');
