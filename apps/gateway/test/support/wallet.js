@@ -1,6 +1,7 @@
 import { CLI, runCli, startProcess } from '../../../../scripts/processes.js';
 import { clientFor } from '../../../../scripts/sandboxEnv.js';
 import { prepareGateway } from './gateway.js';
+import { asReceiver } from './receiver.js';
 
 export { TEST_KEYS, eventually } from './gateway.js';
 
@@ -25,6 +26,21 @@ export async function startWallet({ config = {}, env: more } = {}) {
     const sandbox = clientFor(env);
     let users = 0;
 
+    /** A user with a PIN and a bank account. The sandbox must be serving messages. */
+    async function newUser() {
+        const user = await sandbox.signUp({
+            contact: `user${++users}@example.com`,
+            password: PASSWORD,
+            fullName: 'Ada Obi',
+        });
+        await user.api('POST', '/auth/pin', { pin: PIN });
+        await user.api('POST', '/bank-accounts', {
+            bankCode: '058',
+            accountNumber: '0123456789',
+        });
+        return user;
+    }
+
     return {
         env,
         gateway,
@@ -36,20 +52,8 @@ export async function startWallet({ config = {}, env: more } = {}) {
             },
         },
         admin: (...words) => runCli(['admin', ...words], env),
-        /** A user with a PIN and a bank account. The sandbox must be serving messages. */
-        async newUser() {
-            const user = await sandbox.signUp({
-                contact: `user${++users}@example.com`,
-                password: PASSWORD,
-                fullName: 'Ada Obi',
-            });
-            await user.api('POST', '/auth/pin', { pin: PIN });
-            await user.api('POST', '/bank-accounts', {
-                bankCode: '058',
-                accountNumber: '0123456789',
-            });
-            return user;
-        },
+        newUser,
+        newReceiver: async (assetCode) => asReceiver(await newUser(), gateway, assetCode),
         stop: () => Promise.all([api.stop(), gateway.stop(), rails.stop()]),
     };
 }
