@@ -2,13 +2,11 @@ import { createRails } from '@crypto-naira/rails/client';
 import { createLog } from '@crypto-naira/service/log';
 import { openWalletDatabase } from './db/open.js';
 import { createAccessTokens } from './features/auth/accessTokens.js';
-import { openJobQueue } from './jobs/queue.js';
 
 /** Everything that services need from outside themselves. Tests pass their own clock. */
 export async function openContext(settings, { now = () => new Date(), log } = {}) {
     log ??= createLog(settings.logLevel);
     const database = await openWalletDatabase(settings, log);
-    const jobs = await database.alone(() => openJobQueue(database.pool, log));
     const rails = createRails({
         urls: settings.railsUrls,
         token: settings.railsToken,
@@ -21,11 +19,9 @@ export async function openContext(settings, { now = () => new Date(), log } = {}
         database,
         db: database.db,
         signals: database.signals,
-        jobs,
         rails,
         accessTokens: createAccessTokens(settings.jwtSecret, now),
         async close() {
-            await jobs.stop({ graceful: false });
             await rails.close();
             await database.close();
         },

@@ -1,12 +1,10 @@
 import { formatNaira } from '@crypto-naira/shared/format';
-import { FAST_POLL_WINDOW_MS } from '@crypto-naira/shared/transactions';
 import { recordChanges } from '../db/changes.js';
-import { queueMessage } from '../jobs/queue.js';
 import { HOUSE, move, posting } from '../ledger/postings.js';
 import { reversalOf } from '../ledger/queries.js';
 import { flagForSupport, freezeUser, lockUser } from './holds.js';
-import { paidNotice, reversedNotice } from './notices.js';
-import { advance, railsAmountKobo } from './records.js';
+import { lateTokenNotice, paidNotice, reversedNotice } from './notices.js';
+import { advance, findTransaction, railsAmountKobo } from './records.js';
 
 // What an answer from the rails can do to a transaction. Each runs inside a database transaction
 // and returns false if the status is no longer the one in `transaction`.
@@ -20,15 +18,13 @@ export async function complete(ctx, trx, transaction, outcome) {
     const fields = { ...extrasOf(outcome), sentAt: transaction.sentAt };
     const paid = await advance(trx, at, transaction, ['completed'], fields);
     if (!paid) return false;
-    const notice = paidNotice(paid);
     await recordChanges(trx, {
         at,
         postings: [
             posting(paid.id, 'paid', [move(HOUSE.inTransit, HOUSE.bank, railsAmountKobo(paid))]),
         ],
-        notifications: [notice],
+        notifications: [paidNotice(paid)],
     });
-    if (at - paid.createdAt > FAST_POLL_WINDOW_MS) await queueMessage(ctx, trx, notice);
     return true;
 }
 
@@ -48,10 +44,8 @@ export async function reverse(ctx, trx, transaction, outcome) {
         failureReason: outcome.reason || defaultReason(transaction, outcome),
     });
     if (!reversed) return false;
-    const notice = reversedNotice(reversed);
     const postings = [await reversalOf(trx, reversed.id)];
-    await recordChanges(trx, { at, postings, notifications: [notice] });
-    await queueMessage(ctx, trx, notice);
+    await recordChanges(trx, { at, postings, notifications: [reversedNotice(reversed)] });
     return true;
 }
 
@@ -60,7 +54,16 @@ export async function keepExtras(ctx, trx, transaction, outcome) {
     const isNew =
         (outcome.token && !transaction.details.token) ||
         (outcome.sessionId && !transaction.sessionId);
-    return !isNew || Boolean(await advance(trx, ctx.now(), transaction, [], extrasOf(outcome)));
+    if (!isNew) return true;
+    // Two checks can bring the same token at once, and only the first announces it.
+    await lockUser(trx, transaction.userId);
+    const { details } = await findTransaction(trx, { id: transaction.id });
+    const at = ctx.now();
+    const kept = await advance(trx, at, transaction, [], extrasOf(outcome));
+    if (kept?.details.token && !details.token) {
+        await recordChanges(trx, { at, notifications: [lateTokenNotice(kept)] });
+    }
+    return Boolean(kept);
 }
 
 function flagContradiction(ctx, trx, transaction, says) {

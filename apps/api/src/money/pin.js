@@ -2,6 +2,7 @@ import { isSameSecret, keyedDigest, randomToken } from '@crypto-naira/service/se
 import { MINUTE, plus } from '@crypto-naira/service/time';
 import { formatLagosTime } from '@crypto-naira/shared/lagosTime';
 import { Refusal } from '@crypto-naira/shared/refusal';
+import { pinLockedNotice } from './securityNotices.js';
 
 const MAX_TRIES = 5;
 const LOCK_MS = 30 * MINUTE;
@@ -17,8 +18,8 @@ function locked(lockedUntil) {
 }
 
 /**
- * Checks the PIN of a user whose row is locked. Returns `{refusal, change}`, either of which may
- * be missing. The change must be committed even when there is a refusal.
+ * Checks the PIN of a user whose row is locked. Returns `{refusal, changes}`, either of which may
+ * be missing. The changes must be committed even when there is a refusal.
  */
 export function checkPin(user, pin, pepper, now) {
     if (!user.pinHash) return { refusal: new Refusal('PIN_NOT_SET', 'Set your PIN first.') };
@@ -27,7 +28,7 @@ export function checkPin(user, pin, pepper, now) {
 
     const userId = user.id;
     if (isSameSecret(hashPin(pepper, pin, user.pinHash.split('.')[0]), user.pinHash)) {
-        return user.pinFailedCount > 0 ? { change: { userId, pinFailedCount: 0 } } : {};
+        return user.pinFailedCount > 0 ? { changes: { pin: { userId, pinFailedCount: 0 } } } : {};
     }
     const pinFailedCount = (lockedUntil ? 0 : user.pinFailedCount) + 1;
     const triesLeft = MAX_TRIES - pinFailedCount;
@@ -35,12 +36,15 @@ export function checkPin(user, pin, pepper, now) {
         const pinLockedUntil = plus(now, LOCK_MS);
         return {
             refusal: locked(pinLockedUntil),
-            change: { userId, pinFailedCount, pinLockedUntil },
+            changes: {
+                pin: { userId, pinFailedCount, pinLockedUntil },
+                notifications: [pinLockedNotice(userId, pinLockedUntil)],
+            },
         };
     }
     const message = `Wrong PIN. ${triesLeft} ${triesLeft === 1 ? 'try' : 'tries'} left.`;
     return {
         refusal: new Refusal('WRONG_PIN', message, { triesLeft }),
-        change: { userId, pinFailedCount },
+        changes: { pin: { userId, pinFailedCount } },
     };
 }

@@ -98,13 +98,13 @@ export async function submit(ctx, action, { auth, key, body: { pin, ...input } }
         if (state.original) return { original: state.original };
         const checked = checkPin(state.user, pin, ctx.settings.pinPepper, now);
         const { refusal, changes } = checked.refusal
-            ? checked
+            ? { refusal: checked.refusal }
             : planAction(action, { ...state, input, facts, now, create });
         const transaction = changes?.transactions[0];
         const settle = transaction?.status === 'pending' ? transaction.id : undefined;
         const write =
-            (changes || checked.change) &&
-            changesStatement({ at: now, pin: checked.change, settle, ...changes });
+            (changes || checked.changes) &&
+            changesStatement({ at: now, settle, ...checked.changes, ...changes });
         return { refusal, transaction, write };
     }
 

@@ -1,5 +1,8 @@
 import { randomInt } from 'node:crypto';
 import { Refusal } from '@crypto-naira/shared/refusal';
+import { recordChanges } from '../../db/changes.js';
+import { changedNotice } from '../../money/securityNotices.js';
+import { plainLetters } from '../users/plainLetters.js';
 import { contactColumn, findUser, updateUser } from '../users/queries.js';
 import { proveCode } from './codes.js';
 import {
@@ -11,14 +14,11 @@ import {
 } from './passwords.js';
 import { endOtherSessions, startSession } from './sessions.js';
 
-const HOOKED_LETTERS = { ɓ: 'b', ɗ: 'd', ƙ: 'k', ƴ: 'y' };
-
 /** 'Sa’adatu Ɗanjuma' gives 'saadatu.danjuma'. */
 function usernameFrom(fullName) {
-    const words = fullName
+    const words = plainLetters(fullName)
         .toLowerCase()
-        .normalize('NFKD')
-        .replace(/[^a-z ]/g, (letter) => HOOKED_LETTERS[letter] ?? '')
+        .replace(/[^a-z ]/g, '')
         .split(' ')
         .filter(Boolean);
     const username = words.slice(0, 2).join('.').slice(0, 18);
@@ -64,7 +64,9 @@ export async function resetPassword(ctx, { contact, code, password }) {
     if (!user) throw new Refusal('NOT_FOUND', `No account uses ${contact}. Create one instead.`);
     const passwordHash = await hashPassword(password);
     return ctx.db.transaction().execute(async (trx) => {
-        await updateUser(trx, user.id, { passwordHash, passwordResetAt: ctx.now() });
+        const at = ctx.now();
+        await updateUser(trx, user.id, { passwordHash, passwordResetAt: at });
+        await recordChanges(trx, { at, notifications: [changedNotice(user.id, 'password', at)] });
         await endOtherSessions(trx, user.id);
         return startSession(ctx, trx, user.id);
     });

@@ -37,7 +37,8 @@ export async function sendCode(ctx, { contact, purpose }) {
         .onConflict((conflict) => conflict.columns(['contact', 'purpose']).doUpdateSet(fresh))
         .execute();
     const text = `${code} is your Crypto Naira code to ${PURPOSES[purpose]}. It lasts 10 minutes. Never share it.`;
-    await ctx.rails.sendMessage({ to: contact, text });
+    // A code is tried once, so it has no id. That also tells the gateway not to let it wait long.
+    await ctx.rails.sendMessage({ to: contact, subject: 'Your Crypto Naira code', text });
 }
 
 /** Throws WRONG_CODE, and counts the try, unless the code is right. A right one is used up. */

@@ -4,13 +4,25 @@ import { Refusal } from '@crypto-naira/shared/refusal';
 import { recordChanges } from '../../db/changes.js';
 import { lockUser } from '../../money/holds.js';
 import { checkPin, hashPin } from '../../money/pin.js';
+import { changedNotice } from '../../money/securityNotices.js';
 import { contactOf, findUser, updateUser, userView } from '../users/queries.js';
 import { proveCode } from './codes.js';
 import { knownDeviceThrottles, provePassword } from './passwords.js';
 import { endOtherSessions, findSession, issueTokens } from './sessions.js';
+import { spendTry } from './throttle.js';
+
+/** Each change sends an SMS at our cost. */
+const CHANGES_PER_DAY = 10;
 
 function savePin(ctx, trx, userId, pin) {
     return updateUser(trx, userId, { pinHash: hashPin(ctx.settings.pinPepper, pin) });
+}
+
+async function replacePin(ctx, trx, userId, pin) {
+    const at = ctx.now();
+    const saved = await savePin(ctx, trx, userId, pin);
+    await recordChanges(trx, { at, notifications: [changedNotice(userId, 'PIN', at)] });
+    return saved;
 }
 
 export function setFirstPin(ctx, { userId, sessionId }, pin) {
@@ -23,19 +35,26 @@ export function setFirstPin(ctx, { userId, sessionId }, pin) {
 }
 
 export async function changePin(ctx, userId, { oldPin, newPin }) {
+    const takeBack = await spendTry(
+        ctx,
+        [{ key: `PIN change ${userId}`, limit: CHANGES_PER_DAY, windowMs: DAY }],
+        `A PIN can be changed ${CHANGES_PER_DAY} times a day. Try again tomorrow, or reset it.`,
+    );
     const refused = await ctx.db.transaction().execute(async (trx) => {
         const at = ctx.now();
-        const { refusal, change } = checkPin(
+        const { refusal, changes } = checkPin(
             await lockUser(trx, userId),
             oldPin,
             ctx.settings.pinPepper,
             at,
         );
-        await recordChanges(trx, { at, pin: change });
-        if (!refusal) await savePin(ctx, trx, userId, newPin);
+        await recordChanges(trx, { at, ...changes });
+        if (!refusal) await replacePin(ctx, trx, userId, newPin);
         return refusal;
     });
-    if (refused) throw refused;
+    if (!refused) return;
+    await takeBack();
+    throw refused;
 }
 
 /** The wait after a password reset gives the owner of a stolen SIM time to reach support. */
@@ -58,7 +77,7 @@ export async function resetPin(ctx, { userId, sessionId }, { password, code, pin
     });
     await proveCode(ctx, { contact: contactOf(user), code, purpose: 'reset_pin' });
     return ctx.db.transaction().execute(async (trx) => {
-        const saved = await savePin(ctx, trx, userId, pin);
+        const saved = await replacePin(ctx, trx, userId, pin);
         await endOtherSessions(trx, userId, sessionId);
         return userView(saved);
     });

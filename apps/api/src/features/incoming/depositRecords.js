@@ -40,7 +40,8 @@ function creditOf({ id, userId, assetCode, cryptoAmount }, reportedAmount) {
     ]);
 }
 
-function noticesOf({ id, userId, status, listing, cryptoAmount, assetCode, details }, worthKobo) {
+function noticesOf(deposit, worthKobo) {
+    const { id, userId, status, listing, cryptoAmount, assetCode, reference, details } = deposit;
     if (listing !== 'shown' || !details.wasMined) return [];
     const amount = formatCrypto(cryptoAmount, assetCode);
     const words =
@@ -48,7 +49,11 @@ function noticesOf({ id, userId, status, listing, cryptoAmount, assetCode, detai
             ? {
                   title: `${assetCode} received`,
                   body: `${amount} is in your wallet.`,
-                  message: { kind: 'incoming', worthKobo },
+                  message: {
+                      kind: 'incoming',
+                      worthKobo,
+                      parts: ['', amount, ` is in your wallet. Ref ${reference}.`],
+                  },
               }
             : { title: 'Deposit dropped', body: `The network dropped your deposit of ${amount}.` };
     return [{ userId, transactionId: id, ...words }];

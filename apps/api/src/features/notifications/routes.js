@@ -2,6 +2,7 @@ import { id } from '@crypto-naira/shared/schemas/fields';
 import { z } from 'zod';
 import { pageField, readPage } from '../../db/paging.js';
 import { Notification, count, list, nextPage, time } from '../../replies.js';
+import { cancelMessages } from './unsentMessages.js';
 
 /** The badge says "99+" from here on, so no more are counted. */
 const MAX_COUNTED = 100;
@@ -32,6 +33,7 @@ async function listNotifications({ db, now }, userId, { since, page }) {
         readPage(query, 'notifications', page),
         countUnread(db, userId),
     ]);
+    await cancelMessages(db, rows);
     return {
         notifications: rows.map(({ seq, ...shown }) => shown),
         nextPage,

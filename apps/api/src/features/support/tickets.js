@@ -101,6 +101,7 @@ export async function replyAsAgent(trx, at, ticket, text) {
         ticketId: ticket.id,
         title: 'Support replied',
         body: firstLine(text),
+        message: { kind: 'update', parts: ['Support replied: "', text, '" Answer in the app.'] },
     };
     await recordChanges(trx, { at, notifications: [notice] });
 }

@@ -26,7 +26,7 @@ export function paymentBetweenUsers(
                 move(HOUSE.betweenUsers, walletOf(otherUser.id), sent.nairaKobo),
             ]),
         ],
-        notifications: [sentNotice(sent), receivedNotice(received)],
+        notifications: [sentNotice(sent), receivedNotice(received, user.fullName)],
     };
 }
 
