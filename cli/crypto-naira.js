@@ -5,6 +5,7 @@ import { Refusal } from '@crypto-naira/shared/refusal';
 import { Command } from 'commander';
 import { readSettings } from '../apps/api/src/settings.js';
 import { adminCommand } from './admin.js';
+import { checkRailsCommand } from './checkRails.js';
 import { gatewayCommand } from './gateway.js';
 
 const SETTINGS_HELP = `
@@ -57,6 +58,7 @@ program
 
 program.addCommand(gatewayCommand());
 program.addCommand(adminCommand());
+program.addCommand(checkRailsCommand());
 
 try {
     await program.parseAsync();

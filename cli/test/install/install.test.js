@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
-import { execSync } from 'node:child_process';
-import { readdirSync, writeFileSync } from 'node:fs';
+import { execSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { cpSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { pathToFileURL } from 'node:url';
+import { TEST_KEYS } from '../../../apps/gateway/test/support/gateway.js';
+import { startAnvil } from '../../../scripts/devnet/anvil.js';
 import { ROOT } from '../../../scripts/expo.js';
-import { startProcess } from '../../../scripts/processes.js';
+import { freePort, startProcess } from '../../../scripts/processes.js';
 import { clientFor, sandboxEnv, scratchFolder, urlAt } from '../../../scripts/sandboxEnv.js';
 import { DEMO } from '../../demo.js';
 
@@ -27,11 +30,11 @@ const SOURCES = {
 };
 
 for (const [name, sourceIn] of Object.entries(SOURCES)) {
-    test(`installed from ${name}, the command serves the pages and completes a sale`, async (t) => {
+    test(`installed from ${name}, the command completes a sale, and runs the gateway and check-rails`, async (t) => {
         const folder = scratchFolder();
         writeFileSync(join(folder, 'package.json'), '{}');
         sh(`npm install "${sourceIn(folder)}"`, folder);
-        const env = await sandboxEnv();
+        const env = { ...(await sandboxEnv()), DATA_DIR: scratchFolder() };
         const command = join(folder, 'node_modules/.bin/crypto-naira');
         let running = await startProcess(command, [], env);
         t.after(() => running.stop());
@@ -54,5 +57,36 @@ for (const [name, sourceIn] of Object.entries(SOURCES)) {
         await running.stop();
         running = await startProcess(command, ['api'], env);
         assert.equal(await user.balance(), '900');
+
+        const anvil = await startAnvil();
+        t.after(anvil.stop);
+        const networks = { ethereum: { node: anvil.url, xpub: TEST_KEYS.evm.xpub } };
+        const [GATEWAY_CONFIG, GATEWAY_PORT] = [join(folder, 'gateway.json'), await freePort()];
+        writeFileSync(GATEWAY_CONFIG, JSON.stringify({ networks }));
+        const gateway = await startProcess(command, ['gateway'], {
+            ...env,
+            GATEWAY_CONFIG,
+            GATEWAY_PORT,
+        });
+        t.after(() => gateway.stop());
+
+        // An operator's own copy of the example, which imports the installed package.
+        const CONNECTOR_PORT = await freePort();
+        cpSync(
+            join(folder, 'node_modules/crypto-naira/examples/bankConnector.js'),
+            join(folder, 'bank.mjs'),
+        );
+        const bank = spawn(process.execPath, ['bank.mjs'], {
+            cwd: folder,
+            env: { ...env, CONNECTOR_PORT },
+        });
+        t.after(() => bank.kill());
+        await once(bank.stdout, 'data');
+
+        for (const port of [GATEWAY_PORT, CONNECTOR_PORT])
+            assert.match(
+                sh(`npx --no crypto-naira check-rails ${urlAt(port)}`, folder, env),
+                / 0 failed/,
+            );
     });
 }
