@@ -1,11 +1,7 @@
-import { mkdir } from 'node:fs/promises';
-import { claimInstallation } from '@crypto-naira/service/db/installation';
-import { openDatabase } from '@crypto-naira/service/db/open';
 import { openAddresses } from './addresses/index.js';
 import { readConfig } from './config/index.js';
+import { openGatewayDatabase } from './database.js';
 import { loadFamily } from './families.js';
-
-const MIGRATIONS = new URL('migrations/', import.meta.url);
 
 async function createChains({ networks }, log) {
     const chains = {};
@@ -46,13 +42,7 @@ export async function openContext(settings, { log, now = () => new Date(), befor
 
     try {
         await beforeData?.(ctx);
-        await mkdir(settings.dataDir, { recursive: true });
-        const check = (db) => claimInstallation(db, { mode: settings.mode });
-        const database = await openDatabase(
-            settings,
-            { migrations: MIGRATIONS, schema: 'gateway', check },
-            log,
-        );
+        const database = await openGatewayDatabase(settings, log);
         Object.assign(ctx, { database, db: database.db, signals: database.signals });
         return Object.assign(ctx, { addresses: await openAddresses(ctx) });
     } catch (error) {

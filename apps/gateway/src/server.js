@@ -3,6 +3,7 @@ import { acceptTasks } from '@crypto-naira/service/db/relay';
 import { listen } from '@crypto-naira/service/listen';
 import { createLog } from '@crypto-naira/service/log';
 import { repeat } from '@crypto-naira/service/repeat';
+import { SetupError } from '@crypto-naira/service/setupError';
 import { drain } from '@crypto-naira/service/shutdown';
 import { SECOND } from '@crypto-naira/service/time';
 import { createApp } from './app.js';
@@ -46,10 +47,15 @@ export async function startGateway(settings, { onReplaced }) {
     const messages =
         settings.smtpUrl || settings.smsUrl ? createMessages(settings, { log }) : undefined;
     let nodesUp, lock, server;
-    const ctx = await openContext(settings, {
-        log,
-        beforeData: async (early) => (nodesUp = await checkNodes(early)),
-    });
+    async function beforeData(early) {
+        if (!messages && Object.keys(early.chains).length === 0) {
+            throw new SetupError(
+                'There is nothing to serve: give GATEWAY_CONFIG a network, or set SMTP_URL or SMS_URL.',
+            );
+        }
+        nodesUp = await checkNodes(early);
+    }
+    const ctx = await openContext(settings, { log, beforeData });
     const networks = new Map();
     const loops = [];
 

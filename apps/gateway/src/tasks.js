@@ -1,22 +1,21 @@
-import { isHeldByServer, relayTask } from '@crypto-naira/service/db/relay';
+import { relayTask } from '@crypto-naira/service/db/relay';
 import { createLog } from '@crypto-naira/service/log';
 import { SetupError } from '@crypto-naira/service/setupError';
 import { formatRate } from '@crypto-naira/shared/format';
 import { stringify } from 'csv-stringify/sync';
+import { findAddresses } from './addresses/find.js';
 import { openContext } from './context.js';
 import { loadFamily } from './families.js';
 import { paidAddresses, rescan } from './follower/index.js';
+import { NETWORKS } from './mainNetworks.js';
 import { checkNode } from './nodes.js';
 import { createPrices } from './prices/index.js';
 
 async function withPaths(ctx, network, addresses) {
     const { keyOf } = await loadFamily(network);
     const byKey = new Map(addresses.map((address) => [keyOf(address), address]));
-    const rows = await ctx.addresses.find(network, byKey.keys());
-    const { path } = ctx.config.networks[network];
-    return rows
-        .sort((a, b) => a.index - b.index)
-        .map(({ key, index }) => [network, byKey.get(key), `${path}/0/${index}`]);
+    const rows = await findAddresses(ctx.db, network, byKey.keys());
+    return rows.map(({ key, path }) => [network, byKey.get(key), path]);
 }
 
 const say = (line) => ({ lines: [line] });
@@ -43,6 +42,7 @@ const TASKS = {
             ([network, highest]) =>
                 `${network}: skipped ${count}; the next address has index ${highest + 1}.`,
         );
+        if (lines.length === 0) throw new SetupError('GATEWAY_CONFIG has no networks.');
         return { lines };
     },
 
@@ -51,7 +51,7 @@ const TASKS = {
         const on = (network) =>
             paid.filter((row) => row.network === network).map((row) => row.address);
         const rows = await Promise.all(
-            Object.keys(ctx.chains).map((network) => withPaths(ctx, network, on(network))),
+            Object.keys(NETWORKS).map((network) => withPaths(ctx, network, on(network))),
         );
         return say(stringify([['network', 'address', 'path'], ...rows.flat()], { eof: false }));
     },
@@ -67,7 +67,8 @@ export const runTask = (ctx, { name, input }) => TASKS[name](ctx, input);
 
 /** Runs an operator's task, whether or not the gateway is running. Returns `{lines, failed?}`. */
 export async function runGatewayTask(settings, task) {
-    if (await isHeldByServer(settings)) return relayTask(settings, settings.railsToken, task);
+    const relayed = await relayTask(settings, settings.railsToken, task);
+    if (relayed) return relayed;
     // Standard output is kept for the task's own lines, which may be a CSV file.
     const ctx = await openContext(settings, { log: createLog(settings.logLevel, process.stderr) });
     try {

@@ -93,11 +93,9 @@ export function controlRoutes(world, setup) {
     }
     router.post('/deposits', ({ body }, res) => {
         if (setup.elsewhere.includes('chains'))
-            return res
-                .status(409)
-                .json({
-                    message: 'Deposits come from RAILS_CHAINS_URL, so send coins on its chain.',
-                });
+            return res.status(409).json({
+                message: 'Deposits come from RAILS_CHAINS_URL, so send coins on its chain.',
+            });
         const deposit = depositSchema.parse(body);
         const asset = { code: deposit.assetCode, decimals: 18 };
         const amount = typed((text) => parseCrypto(text, asset), 'Enter an amount.').parse(

@@ -61,7 +61,6 @@ export function openAccount({ db, settings, stopping }, accountId, key) {
     const catchUp = () => whenLevel((_trx, highest) => highest);
 
     return {
-        rows: () => rows(db),
         catchUp,
         isInUse: async () => (await highestStored()) !== NONE,
         async publicKeyOf(ownerId) {

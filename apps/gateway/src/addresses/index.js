@@ -1,8 +1,7 @@
 import { findRow } from '@crypto-naira/service/db/findRow';
 import { SetupError } from '@crypto-naira/service/setupError';
-import { sql } from 'kysely';
-import { NETWORKS } from '../mainNetworks.js';
 import { openAccount } from './account.js';
+import { findAddresses } from './find.js';
 
 async function findOrAdd(trx, table, where, more) {
     await trx
@@ -16,8 +15,19 @@ async function findOrAdd(trx, table, where, more) {
 /** Users keep their addresses for good, so a network stays with the key that it began with. */
 async function bindNetworks(trx, { config, now }) {
     const bound = {};
-    for (const [name, { key }] of Object.entries(config.networks)) {
-        const { id } = await findOrAdd(trx, 'accounts', { fingerprint: key.fingerprint });
+    for (const [name, { key, givenPath, usualPath }] of Object.entries(config.networks)) {
+        const { id } = await findOrAdd(
+            trx,
+            'accounts',
+            { fingerprint: key.fingerprint },
+            { path: usualPath },
+        );
+        if (givenPath)
+            await trx
+                .updateTable('accounts')
+                .set({ path: givenPath })
+                .where('id', '=', id)
+                .execute();
         bound[name] = await findOrAdd(trx, 'networks', { name }, { accountId: id, addedAt: now() });
         if (bound[name].accountId !== id) {
             throw new SetupError(
@@ -28,7 +38,7 @@ async function bindNetworks(trx, { config, now }) {
     return bound;
 }
 
-/** The addresses of every configured network. A *key* here is an address's hash, in hex. */
+/** The addresses of every configured network. */
 export async function openAddresses(ctx) {
     const bound = await ctx.db.transaction().execute((trx) => bindNetworks(trx, ctx));
     const accounts = new Map(
@@ -38,17 +48,6 @@ export async function openAddresses(ctx) {
         ]),
     );
     const accountOf = (network) => accounts.get(bound[network].accountId);
-
-    async function find(network, keys) {
-        const hashes = [...new Set(keys)];
-        if (hashes.length === 0) return [];
-        const column = sql.ref(NETWORKS[network].family === 'bitcoin' ? 'hash160' : 'keccak');
-        return accountOf(network)
-            .rows()
-            .select(['index', 'publicKey', sql`encode(${column}, 'hex')`.as('key')])
-            .where(column, '=', sql`any(array(select decode(unnest(${hashes}::text[]), 'hex')))`)
-            .execute();
-    }
 
     /** Gives each network's highest used index. */
     async function catchUp() {
@@ -60,12 +59,11 @@ export async function openAddresses(ctx) {
 
     return {
         catchUp,
-        find,
         addressOf: async (network, ownerId) =>
             ctx.chains[network].addressOf(await accountOf(network).publicKeyOf(ownerId)),
         /** Those of `keys` that are ours, skipped ones included, each with its address. */
         async watched(network, keys) {
-            const rows = await find(network, keys);
+            const rows = await findAddresses(ctx.db, network, keys);
             return new Map(
                 rows.map((row) => [row.key, ctx.chains[network].addressOf(row.publicKey)]),
             );

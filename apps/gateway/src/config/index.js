@@ -30,17 +30,17 @@ function checkKey(network, { xpub: key, path }, isLive) {
 }
 
 /** A key tells only the last step of its own path. */
-function pathOf(key, networks) {
+function pathsOf(key, networks) {
     const sharers = Object.entries(networks).filter(
         ([, { xpub }]) => xpub.fingerprint === key.fingerprint,
     );
     const given = new Set(sharers.flatMap(([, { path }]) => path ?? []));
     if (given.size > 1) throw configError('networks that share a key must have the same path');
-    if (given.size === 1) return [...given][0];
     const family = Object.keys(USUAL_PATHS).find((each) =>
         sharers.some(([network]) => NETWORKS[network].family === each),
     );
-    return `${key.isForTestChains ? TEST_CHAIN_PATH : USUAL_PATHS[family]}/${key.accountNumber}'`;
+    const parent = key.isForTestChains ? TEST_CHAIN_PATH : USUAL_PATHS[family];
+    return { givenPath: [...given][0], usualPath: `${parent}/${key.accountNumber}'` };
 }
 
 function completeNetworks({ networks }, isLive) {
@@ -52,7 +52,7 @@ function completeNetworks({ networks }, isLive) {
             ownSenders,
             tokens = isLive ? NETWORKS[network].tokens : {},
         } = given;
-        return [network, { node, key, path: pathOf(key, networks), tokens, ownSenders }];
+        return [network, { node, key, ...pathsOf(key, networks), tokens, ownSenders }];
     });
 }
 
@@ -71,7 +71,7 @@ function completeFeeds({ networks, feeds }, isLive) {
 }
 
 /**
- * The config file, checked: `{networks: {bsc: {node, key, path, tokens, ownSenders}}, feeds}`.
+ * The config file, checked: `{networks: {bsc: {node, key, tokens, ownSenders, …}}, feeds}`.
  * Only live mode gets the main networks' contracts, since the sandbox's chains do not have them.
  */
 export async function readConfig({ gatewayConfig, mode }) {

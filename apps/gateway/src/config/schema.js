@@ -16,7 +16,7 @@ function only(shape) {
     const known = Object.keys(shape).join(', ');
     return z
         .object(shape, expecting('an object'))
-        .catchall(z.never({ message: `is unknown: use ${known}` }));
+        .catchall(z.unknown().refine(() => false, `is unknown: use ${known}`));
 }
 
 /** Lets an object's names be written in any case. */
@@ -38,11 +38,18 @@ function byAsset(value) {
     return withNames((name) => name.toUpperCase(), z.record(code, value, expecting('an object')));
 }
 
+const NOT_AN_ADDRESS = {
+    bitcoin:
+        'must be an address starting 1, 3 or bc1q, since Taproot spends do not show their sender',
+    evm: 'is not a valid address: copy it again',
+    tron: 'is not a valid address: copy it again, with its capitals as they are',
+};
+
 function addressOn(network) {
-    const isEvm = NETWORKS[network].family === 'evm';
-    return (isEvm ? text.toLowerCase() : text).refine(
+    const { family } = NETWORKS[network];
+    return (family === 'evm' ? text.toLowerCase() : text).refine(
         async (address) => (await loadFamily(network)).keyOf(address),
-        `is not a valid address: copy it again${isEvm ? '' : ', with its capitals as they are'}`,
+        NOT_AN_ADDRESS[family],
     );
 }
 

@@ -1,4 +1,5 @@
 import { HOUR, MINUTE } from '@crypto-naira/service/time';
+import { UNKNOWN } from '../chains/transferLogs.js';
 
 // The gateway does not know how many confirmations the API asks for, so it never stops counting.
 //
@@ -7,8 +8,6 @@ import { HOUR, MINUTE } from '@crypto-naira/service/time';
 //   staleAfterMs a node whose head is older has not caught up with its network
 const SLOW = { eager: 6, young: 150, staleAfterMs: 2 * HOUR };
 const FAST = { eager: 24, young: 1000, staleAfterMs: 10 * MINUTE };
-
-export const UNKNOWN = 'UNKNOWN';
 
 export function paceOf(network) {
     return network === 'bitcoin' ? SLOW : FAST;

@@ -17,11 +17,10 @@ export function lockCursor(trx, network) {
         .executeTakeFirstOrThrow();
 }
 
-function keepHash(trx, network, { height, hash }) {
+function keepHashes(trx, network, blocks) {
     return trx
         .insertInto('blocks')
-        .values({ network, height, hash })
-        .onConflict((conflict) => conflict.columns(['network', 'height']).doUpdateSet({ hash }))
+        .values(blocks.map(({ height, hash }) => ({ network, height, hash })))
         .execute();
 }
 
@@ -45,18 +44,22 @@ export function startCursor(db, network, { height, hash }) {
             .onConflict((conflict) => conflict.doNothing())
             .returning('network')
             .executeTakeFirst();
-        if (isNew) await keepHash(trx, network, { height, hash });
+        if (isNew) await keepHashes(trx, network, [{ height, hash }]);
     });
 }
 
-export async function moveCursor(trx, network, { height, hash, branchHeight }) {
+/** Moves the cursor over `blocks`, to the last of them. */
+export async function moveCursor(trx, network, blocks, branchHeight) {
+    const { height, hash } = blocks.at(-1);
     await trx
         .updateTable('cursors')
         .set({ height, hash, branchHeight })
         .where('network', '=', network)
         .execute();
-    await keepHash(trx, network, { height, hash });
-    if (height % RECENT_BLOCKS === 0) await thinHashes(trx, network, height);
+    await keepHashes(trx, network, blocks);
+    for (const block of blocks) {
+        if (block.height % RECENT_BLOCKS === 0) await thinHashes(trx, network, block.height);
+    }
 }
 
 function keptBlocks(db, network) {

@@ -31,14 +31,13 @@ export async function recordPayments(trx, network, { height = null, hash = null,
 }
 
 /** A block that is read again pays what it did, though the node may no longer trace it. */
-export function restoreDeposits(trx, network, { height, hash }) {
-    return trx
-        .updateTable('deposits')
-        .set({ state: 'mined', height, reportHeight: AT_ONCE })
-        .where('network', '=', network)
-        .where('blockHash', '=', hash)
-        .where(sql`state <> 'mined'`)
-        .execute();
+export function restoreDeposits(trx, network, fromHeight) {
+    return sql`
+        update deposits set state = 'mined', height = blocks.height, report_height = ${AT_ONCE}
+        from blocks
+        where blocks.network = ${network} and blocks.height >= ${fromHeight}
+            and deposits.network = ${network} and block_hash = blocks.hash and state <> 'mined'
+    `.execute(trx);
 }
 
 /** Their unsent events go too: a count that is no longer true must not credit anyone. */

@@ -8,20 +8,19 @@ import { rewind } from './rewind.js';
 import { settleUnmined } from './unmined.js';
 import { createUntracedReminder, recordUntraced } from './untraced.js';
 
+// Far behind the head, a commit for each block and an event for each count would only slow us.
+const BLOCKS_PER_COMMIT = 50;
+
 /** False if another follower has moved the cursor. */
-function storeBlock(ctx, network, block, head) {
-    async function store(trx, cursor) {
-        if (cursor.hash !== block.parentHash) return false;
-        await moveCursor(trx, network, block);
-        await restoreDeposits(trx, network, block);
-        await recordPayments(trx, network, block);
-        if (block.untraced) await recordUntraced(trx, network, block.height);
+function storeBlocks(ctx, network, blocks) {
+    return commit(ctx, network, async (trx, cursor) => {
+        if (cursor.hash !== blocks[0].parentHash) return false;
+        await moveCursor(trx, network, blocks);
+        await restoreDeposits(trx, network, blocks[0].height);
+        for (const block of blocks) await recordPayments(trx, network, block);
+        await recordUntraced(trx, network, blocks);
         return true;
-    }
-    // Far behind the head, an event for every count would only hold up those that matter.
-    const { eager } = paceOf(network);
-    const changesOnly = head.height - block.height > eager && block.height % eager !== 0;
-    return commit(ctx, network, store, { changesOnly });
+    });
 }
 
 export function createFollower(ctx, network) {
@@ -41,12 +40,26 @@ export function createFollower(ctx, network) {
     /** Returns our last block if the node's chain does not pass through it. */
     async function advance(cursor, head) {
         if (head.height === cursor.height) return cursor;
+        const held = [];
+        const store = () => storeBlocks(ctx, network, held.splice(0));
         let last = cursor;
-        for await (const block of readBlocks(ctx, network, cursor.height + 1, head.height)) {
-            if (block.parentHash !== last.hash) return last;
-            if (!(await storeBlock(ctx, network, block, head))) return;
-            if (block.untraced) untraced.hasten();
-            last = block;
+        try {
+            for await (const block of readBlocks(
+                ctx,
+                network,
+                last.height + 1,
+                head.height,
+                held,
+            )) {
+                if (block.parentHash !== last.hash) return last;
+                if (block.untraced) untraced.hasten();
+                held.push(block);
+                last = block;
+                const isNearHead = head.height - block.height <= paceOf(network).eager;
+                if ((isNearHead || held.length === BLOCKS_PER_COMMIT) && !(await store())) return;
+            }
+        } finally {
+            if (held.length > 0) await store();
         }
     }
 

@@ -8,14 +8,15 @@ export const EVENTS_DUE = 'gateway-events-due';
 const EVENTS_AT_A_TIME = 1000;
 
 /** Queues an event for each deposit that is due one, and says whether there were any. */
-async function queueEvents(trx, network, at, changesOnly) {
+async function queueEvents(trx, network, at) {
     const cursorHeight = sql`(select height from cursors where network = ${network})`;
     const due = await trx
         .selectFrom('deposits')
         .selectAll()
         .select(cursorHeight.as('cursorHeight'))
         .where('network', '=', network)
-        .where(sql`report_height between ${AT_ONCE} and ${changesOnly ? AT_ONCE : cursorHeight}`)
+        // With both bounds, the planner expects few rows and keeps to the index.
+        .where(sql`report_height between ${AT_ONCE} and ${cursorHeight}`)
         .execute();
     if (due.length === 0) return false;
     const reports = due.map((deposit) => ({
@@ -38,14 +39,13 @@ async function queueEvents(trx, network, at, changesOnly) {
 
 /**
  * The one way to change a chain's records. `change(trx, cursor)` runs with the cursor locked, and
- * returns false if what it read is out of date. Otherwise its events commit with it. With
- * `changesOnly`, events that only raise a count wait for a later commit.
+ * returns false if what it read is out of date. Otherwise its events commit with it.
  */
-export async function commit(ctx, network, change, { changesOnly = false } = {}) {
+export async function commit(ctx, network, change) {
     let hasEvents = false;
     const isDone = await ctx.db.transaction().execute(async (trx) => {
         if (!(await change(trx, await lockCursor(trx, network)))) return false;
-        hasEvents = await queueEvents(trx, network, ctx.now(), changesOnly);
+        hasEvents = await queueEvents(trx, network, ctx.now());
         return true;
     });
     if (hasEvents) ctx.signals.send(EVENTS_DUE);

@@ -35,11 +35,12 @@ export function readMempool(ctx, network) {
 }
 
 /** A block may spend what the one before paid us, so its outputs are looked up only in its turn. */
-function startReading(ctx, network, height, unstored) {
+function startReading(ctx, network, height, held) {
     let giveTurn;
     const turn = new Promise((resolve) => (giveTurn = resolve));
     const read = (ours) => ctx.chains[network].readBlock(height, ours);
-    const block = readPayments(ctx, network, read, () => turn.then(unstored));
+    const unstored = () => turn.then(() => held.flatMap(({ payments }) => payments));
+    const block = readPayments(ctx, network, read, unstored);
     // A failure is thrown in its turn, once the blocks before it are stored.
     block.catch(() => {});
     return async () => {
@@ -59,14 +60,17 @@ function createProgress({ log, now }, network, from, to) {
     };
 }
 
-/** Yields blocks `from` to `to` in order, reading a few ahead. It ends early when the gateway stops. */
-export async function* readBlocks(ctx, network, from, to, unstored = () => []) {
+/**
+ * Yields blocks `from` to `to` in order, reading a few ahead. It ends early when the gateway stops.
+ * The caller keeps in `held` the blocks that it has taken and not yet stored.
+ */
+export async function* readBlocks(ctx, network, from, to, held) {
     const tellProgress = createProgress(ctx, network, from, to);
     const ahead = [];
     try {
         for (let height = from; height <= to && !ctx.stopping.aborted; height++) {
             while (ahead.length < READ_AHEAD && height + ahead.length <= to) {
-                ahead.push(startReading(ctx, network, height + ahead.length, unstored));
+                ahead.push(startReading(ctx, network, height + ahead.length, held));
             }
             yield await ahead.shift()();
             tellProgress(height);

@@ -6,7 +6,7 @@ import { readBlocks } from './reading.js';
 import { forgetUntraced, untracedAdvice, untracedBlocks } from './untraced.js';
 
 /** Stores blocks that link up to `last`. False if that is not a block of the follower's chain. */
-function storeStretch(ctx, network, { paying, traced }, last) {
+function storeStretch(ctx, network, paying, traced, last) {
     return commit(ctx, network, async (trx) => {
         if ((await keptBlockAt(trx, network, last.height))?.hash !== last.hash) return false;
         for (const block of paying) await recordPayments(trx, network, block);
@@ -17,21 +17,21 @@ function storeStretch(ctx, network, { paying, traced }, last) {
 
 /** What a block pays is held until the blocks after it lead to a hash that the follower kept. */
 async function readAgain(ctx, network, from, to, onStored) {
-    let stretch = { paying: [], traced: [] };
+    const paying = [];
+    const traced = [];
     let previous;
-    const held = () => stretch.paying.flatMap(({ payments }) => payments);
     const changed = (height) =>
         new Error(`The node's block ${height} is not on the chain that we follow.`);
 
-    for await (const block of readBlocks(ctx, network, from, to, held)) {
+    for await (const block of readBlocks(ctx, network, from, to, paying)) {
         if (previous && block.parentHash !== previous.hash) throw changed(block.height);
         previous = block;
-        if (block.payments.length > 0) stretch.paying.push(block);
-        if (!block.untraced) stretch.traced.push(block.height);
+        if (block.payments.length > 0) paying.push(block);
+        if (!block.untraced) traced.push(block.height);
         if (!(await keptBlockAt(ctx.db, network, block.height))) continue;
-        if (!(await storeStretch(ctx, network, stretch, block))) throw changed(block.height);
-        onStored(block.height, held().length);
-        stretch = { paying: [], traced: [] };
+        if (!(await storeStretch(ctx, network, paying, traced.splice(0), block)))
+            throw changed(block.height);
+        onStored(block.height, paying.splice(0).flatMap(({ payments }) => payments).length);
     }
 }
 

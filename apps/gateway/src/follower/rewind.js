@@ -30,18 +30,16 @@ export async function rewind(ctx, network, cursor, head) {
     }
     const isDone = await commit(ctx, network, async (trx, { hash, branchHeight }) => {
         if (hash !== cursor.hash) return false;
-        for (const table of ['blocks', 'untracedBlocks']) {
-            await trx
+        const forgetFrom = (table, height) =>
+            trx
                 .deleteFrom(table)
                 .where('network', '=', network)
-                .where('height', '>', fork.height)
+                .where('height', '>=', height)
                 .execute();
-        }
+        await forgetFrom('blocks', fork.height);
+        await forgetFrom('untracedBlocks', fork.height + 1);
         await orphanDepositsAbove(trx, network, fork.height);
-        await moveCursor(trx, network, {
-            ...fork,
-            branchHeight: Math.max(branchHeight, head.height),
-        });
+        await moveCursor(trx, network, [fork], Math.max(branchHeight, head.height));
         return true;
     });
     if (isDone) {

@@ -1,6 +1,7 @@
 import { ConnectorError } from '@crypto-naira/rails/serve';
 import { sql } from 'kysely';
-import { UNKNOWN, describeDeposit, paceOf } from './confirmations.js';
+import { UNKNOWN } from '../chains/transferLogs.js';
+import { describeDeposit, paceOf } from './confirmations.js';
 
 const PAGE_SIZE = 500;
 

@@ -1,8 +1,11 @@
-import { HOUR } from '@crypto-naira/service/time';
+import { HOUR, MINUTE } from '@crypto-naira/service/time';
 import { sql } from 'kysely';
 
-export function recordUntraced(trx, network, height) {
-    return trx.insertInto('untracedBlocks').values({ network, height }).execute();
+export async function recordUntraced(trx, network, blocks) {
+    const rows = blocks
+        .filter(({ untraced }) => untraced)
+        .map(({ height }) => ({ network, height }));
+    if (rows.length > 0) await trx.insertInto('untracedBlocks').values(rows).execute();
 }
 
 export function forgetUntraced(trx, network, heights) {
@@ -33,13 +36,17 @@ export function untracedAdvice(network, { count, first, last }) {
 /** Tells the operator of untraced blocks at the start, after new ones, and hourly until a rescan. */
 export function createUntracedReminder({ db, log, now }, network) {
     let dueAt = 0;
+    let toldAt = 0;
     return {
-        hasten: () => (dueAt = 0),
+        hasten: () => (dueAt = toldAt + MINUTE),
         async remind() {
-            if (now() < dueAt) return;
+            const at = now().getTime();
+            if (at < dueAt) return;
             const gap = await untracedBlocks(db, network);
-            dueAt = now().getTime() + HOUR;
-            if (gap.count > 0) log.warn({ network }, untracedAdvice(network, gap));
+            dueAt = at + HOUR;
+            if (gap.count === 0) return;
+            toldAt = at;
+            log.warn({ network }, untracedAdvice(network, gap));
         },
     };
 }

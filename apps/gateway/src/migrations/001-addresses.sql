@@ -6,7 +6,8 @@ create table installation (
 -- One row for each account key. The key itself stays in the config file.
 create table accounts (
     id integer primary key generated always as identity,
-    fingerprint text not null unique
+    fingerprint text not null unique,
+    path text not null
 );
 
 create table networks (
@@ -28,5 +29,5 @@ create table addresses (
     unique (account_id, owner_id)
 );
 
-create index on addresses (hash160);
-create index on addresses (keccak);
+create unique index on addresses (hash160);
+create unique index on addresses (keccak);

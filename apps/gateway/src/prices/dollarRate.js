@@ -56,7 +56,8 @@ function checkMove(from, to) {
 }
 
 export async function setDollarRate({ db, now }, { usdNgn: typed, force }) {
-    const { value: usdNgn, error } = parseNairaRate(String(typed ?? ''), RATE_DECIMALS);
+    const text = typeof typed === 'object' ? '' : String(typed ?? '');
+    const { value: usdNgn, error } = parseNairaRate(text, RATE_DECIMALS);
     if (error) throw invalidField('usdNgn', error);
     const lapsesAt = plus(now(), OVERRIDE_LIFE_MS);
     await db.transaction().execute(async (trx) => {

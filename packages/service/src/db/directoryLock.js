@@ -24,12 +24,18 @@ export async function isDirectoryLocked(directory) {
     return answered;
 }
 
-/** The lock, which is an HTTP server to close when done, or null if another process has it. */
+export const BUSY = 503;
+
+/**
+ * The lock, or null if another process has it. It is an HTTP server, to close when done, which
+ * answers BUSY until its holder has something to say.
+ */
 export async function lockDirectory(directory) {
     if (await isDirectoryLocked(directory)) return null;
     const address = lockAddress(directory);
     if (address.startsWith(tmpdir())) rmSync(address, { force: true });
-    const server = createServer().listen(address).unref();
+    const server = createServer((_req, res) => res.writeHead(BUSY, { connection: 'close' }).end());
+    server.listen(address).unref();
     try {
         await once(server, 'listening');
         return server;

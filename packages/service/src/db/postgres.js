@@ -9,6 +9,7 @@ export async function openPostgres({ databaseUrl, databasePoolSize, schema }, lo
         connectionString: databaseUrl,
         connectionTimeoutMillis: 10 * SECOND,
         keepAlive: true,
+        keepAliveInitialDelayMillis: 10 * SECOND,
     };
     const pool = new pg.Pool({
         ...connection,

@@ -2,8 +2,9 @@ import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { isSameSecret, keyedDigest } from '../secrets.js';
-import { isDirectoryLocked, lockAddress } from './directoryLock.js';
+import { BUSY, isDirectoryLocked, lockAddress } from './directoryLock.js';
 
 // An embedded database can be open in only one process. So while a server holds it, an operator's
 // task is passed to that server over the directory's lock, which is a local socket.
@@ -18,7 +19,7 @@ export function acceptTasks({ lock }, secret, run) {
         }
         return run(await json(req));
     }
-    lock?.on('request', async (req, res) => {
+    lock?.removeAllListeners('request').on('request', async (req, res) => {
         const result = await answer(req).catch(({ message }) => ({
             lines: [message],
             failed: true,
@@ -27,17 +28,19 @@ export function acceptTasks({ lock }, secret, run) {
     });
 }
 
-/** Whether a running server holds this database, so that a task must be relayed to it. */
-export async function isHeldByServer({ databaseUrl, dataDir }) {
-    return !databaseUrl && existsSync(dataDir) && isDirectoryLocked(dataDir);
-}
-
-export async function relayTask({ dataDir }, secret, task) {
-    const call = request({
-        socketPath: lockAddress(dataDir),
-        method: 'POST',
-        headers: { authorization: proofOf(secret) },
-    }).end(JSON.stringify(task));
-    const [reply] = await once(call, 'response');
-    return json(reply);
+/** The result of `task` from the server that holds this database, or null if none holds it. */
+export async function relayTask({ databaseUrl, dataDir }, secret, task) {
+    while (!databaseUrl && existsSync(dataDir) && (await isDirectoryLocked(dataDir))) {
+        const call = request({
+            socketPath: lockAddress(dataDir),
+            method: 'POST',
+            headers: { authorization: proofOf(secret) },
+        }).end(JSON.stringify(task));
+        const [reply] = await once(call, 'response');
+        if (reply.statusCode !== BUSY) return json(reply);
+        // A server that is still starting has it, or another task.
+        reply.resume();
+        await sleep(200);
+    }
+    return null;
 }

@@ -28,10 +28,13 @@ export function isStateGone(error) {
 function addTransfersUnder(parent, transfers, what) {
     for (const frame of parent.calls ?? []) {
         if (frame?.error) continue;
-        const call = replies.read(replies.call, frame, what);
-        if (PAYING_CALLS.includes(call.type) && call.value > 0n)
-            transfers.push({ from: call.from, to: call.to, units: call.value });
-        addTransfersUnder(call, transfers, what);
+        // A busy block has thousands of calls, and checking each would take most of its time.
+        if (frame?.value !== '0x0' && frame?.type !== 'STATICCALL') {
+            const { type, from, to, value } = replies.read(replies.call, frame, what);
+            if (PAYING_CALLS.includes(type) && value > 0n)
+                transfers.push({ from, to, units: value });
+        }
+        addTransfersUnder(frame, transfers, what);
     }
     return transfers;
 }
