@@ -28,7 +28,7 @@ test("the address and the warning are always the chosen network's, on a slow net
     await phone.choose('USDC');
     await expect(networks).toHaveText([/^BEP20/, /^ERC20/]);
     await phone.sees('Send only USDC on the BNB Smart Chain (BEP20) network');
-    await phone.sees(await addressOn('bsc'));
+    expect(await phone.copy('Copy address')).toBe(await addressOn('bsc'));
 });
 
 test('a deposit on BSC confirms in view, and "Sell now" sells just that amount', async ({

@@ -48,6 +48,7 @@ test('an unsupported deposit and a stuck payout show under "Needs attention"', a
     const user = await stack.newUser({ USDT: '100' });
     const { address } = await user.api('GET', '/wallets/USDT/address');
     await stack.control('POST', '/deposits', { address, assetCode: 'USDC', amount: '77' });
+    await stack.eventsDelivered();
     await stack.setPayouts('silent');
     const { reference } = await user.sell('10', PIN);
     stack.clock.aheadMs = 11 * 60_000;
