@@ -1,3 +1,5 @@
+import { describeDatabase } from '@crypto-naira/service/db/open';
+import { taskEnvironment } from '@crypto-naira/service/settings';
 import { newPassword, requiredText } from '@crypto-naira/shared/schemas/fields';
 import { Argument, Command, InvalidArgumentError } from 'commander';
 import { z } from 'zod';
@@ -11,6 +13,7 @@ function checkedBy(schema) {
     };
 }
 
+const inCapitals = (text) => text.trim().toUpperCase();
 const email = checkedBy(z.string().trim().toLowerCase().email('That is not an e-mail address.'));
 const tier = checkedBy(
     z.coerce.number({ message: 'A tier is a number, such as 2.' }).int().min(1).max(100),
@@ -25,13 +28,13 @@ async function run(...parameters) {
         argument.name(),
         parameters[place],
     ]);
-    // With no database named, the only one there can be is the sandbox's.
-    const MODE = process.env.MODE || (process.env.DATABASE_URL ? 'live' : 'sandbox');
-    const settings = readSettings({ ...process.env, MODE });
+    const settings = readSettings(taskEnvironment(process.env));
     const { runAdminTask } = await import('../apps/api/src/admin/run.js');
     const input = { ...Object.fromEntries(named), ...command.opts() };
     const { lines, failed } = await runAdminTask(settings, command.name(), input);
-    console.log(lines.join('\n'));
+    console.log(
+        [...lines, ...(failed ? [] : [`Database: ${describeDatabase(settings)}`])].join('\n'),
+    );
     if (failed) process.exitCode = 1;
 }
 
@@ -60,7 +63,7 @@ export function adminCommand() {
         'check the ledger against itself and the rails; exits 1 on a difference',
     ).option('--since <date>', 'compare with the rails only from this date', time);
     task('resolve', 'end a payout, transfer or bill that the rails cannot settle')
-        .argument('<reference>', "the transaction's reference", (text) => text.trim().toUpperCase())
+        .argument('<reference>', "the transaction's reference", inCapitals)
         .addArgument(
             new Argument('<outcome>', 'failed gives the money back').choices(['paid', 'failed']),
         )
@@ -73,5 +76,12 @@ export function adminCommand() {
         .option('--token <token>', 'the token of a paid power bill');
     task('pause-trading', 'stop all buying and selling');
     task('resume-trading', 'allow buying and selling again');
+    task('pause-payouts', 'hold and refuse all payments to banks and billers');
+    task('resume-payouts', 'send what was held, and allow payouts and transfers again');
+    for (const [name, description] of [
+        ['disable-asset', 'stop trading in one asset'],
+        ['enable-asset', 'allow trading in it again'],
+    ])
+        task(name, description).argument('<code>', 'such as BUSD', inCapitals);
     return admin;
 }

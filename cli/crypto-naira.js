@@ -12,7 +12,7 @@ const SETTINGS_HELP = `
 Settings are environment variables:
   MODE           live or sandbox; "api" defaults to live
   HOST, PORT     where the API listens (127.0.0.1, 5000)
-  SANDBOX_PORT   the sandbox's control page and rails (PORT + 1)
+  SANDBOX_PORT   the sandbox's control page and rails, on SANDBOX_HOST (127.0.0.1, PORT + 1)
   DATA_DIR       where the sandbox keeps its data (.data)
   ROLE           all, api or worker (all)
 Live mode also needs DATABASE_URL, RAILS_URL, RAILS_TOKEN, RAILS_WEBHOOK_SECRET,

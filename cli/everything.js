@@ -19,7 +19,7 @@ export async function startEverything(settings) {
             Object.entries(process.env).filter(([name]) => !/^RAILS_\w*URL$/.test(name)),
         ),
     );
-    const railsUrl = localUrl(settings.host, settings.sandboxPort);
+    const railsUrl = localUrl(settings.sandboxHost, settings.sandboxPort);
     const server = await startServer({ ...settings, railsUrls: everyPartAt(railsUrl) });
     await seedDemo(server.ctx, railsUrl);
     console.log(`

@@ -1,3 +1,4 @@
+import { taskEnvironment } from '@crypto-naira/service/settings';
 import { runUntilStopped } from '@crypto-naira/service/shutdown';
 import { Command, InvalidArgumentError } from 'commander';
 import { NETWORKS } from '../apps/gateway/src/mainNetworks.js';
@@ -47,9 +48,9 @@ async function serve() {
 }
 
 async function run(name, input) {
-    // With no database named, the only one there can be is the sandbox's.
-    const MODE = process.env.MODE || (process.env.DATABASE_URL ? 'live' : 'sandbox');
-    const settings = await settingsFrom({ ...process.env, MODE });
+    const { env } = process;
+    // skip-addresses comes before a first start, so a named mode may make its data.
+    const settings = await settingsFrom(env.MODE ? env : taskEnvironment(env));
     const { runGatewayTask } = await import('../apps/gateway/src/tasks.js');
     const { lines, failed } = await runGatewayTask(settings, { name, input });
     (failed ? console.error : console.log)(lines.join('\n'));

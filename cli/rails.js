@@ -13,7 +13,8 @@ const TICK_MS = 50;
 
 /** Runs the sandbox's rails and control page in this process. */
 export async function startRails(settings) {
-    const { host, port, sandboxPort, railsToken, railsWebhookSecret, publicUrl } = settings;
+    const { host, port, sandboxHost, sandboxPort, railsToken, railsWebhookSecret, publicUrl } =
+        settings;
     const dataDir = join(settings.dataDir, 'rails');
     mkdirSync(dataDir, { recursive: true });
     if (!(await lockDirectory(dataDir)))
@@ -24,9 +25,9 @@ export async function startRails(settings) {
         apiUrl: () => localUrl(host, port),
         webhookSecret: railsWebhookSecret,
     });
-    const ownUrls = [settings.railsUrl, localUrl(host, sandboxPort)];
+    const ownUrls = [settings.railsUrl, localUrl(sandboxHost, sandboxPort)];
     const elsewhere = PARTS.filter((part) => !ownUrls.includes(settings.railsUrls[part]));
     const app = createSandboxApp(world, { token: railsToken, appUrl: publicUrl, elsewhere });
-    await listen(app, { host, port: sandboxPort }, 'SANDBOX_PORT');
+    await listen(app, { host: sandboxHost, port: sandboxPort }, 'SANDBOX_PORT');
     return repeat('sending events', TICK_MS, console, world.tick);
 }

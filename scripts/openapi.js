@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { railsOpenApiDocument } from '@crypto-naira/rails/openapi';
-import { openApiDocument } from '../apps/api/src/openapi.js';
+import { openApiDocument } from '../apps/api/src/http/openapi.js';
 
 function publish(name, document) {
     writeFileSync(

@@ -22,7 +22,7 @@ async function serveConnector(t, { plant, before = [], mode = 'sandbox' }) {
     const world = openWorld({ dataDir: scratchFolder() });
     const sound = railsHandlers(world);
     const router = railsRouter({ ...sound, ...plant?.(sound) }, { token: TOKEN, mode });
-    return { world, url: await serve(t, express().use(before, router)) };
+    return { world, url: await serve(t, express().use([before, router].flat())) };
 }
 
 async function failuresOf(url, options) {

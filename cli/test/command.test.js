@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { test } from 'node:test';
 import { CLI, runCli, startProcess } from '../../scripts/processes.js';
-import { clientFor, sandboxEnv } from '../../scripts/sandboxEnv.js';
+import { clientFor, sandboxEnv, urlAt } from '../../scripts/sandboxEnv.js';
 import { DEMO } from '../demo.js';
 
 async function assertOneLine(words, env, pattern) {
@@ -33,6 +33,11 @@ test('a bad setting or a taken port gets one clear line', async (t) => {
         ['api'],
         { ...env, DATABASE_URL: `postgres://127.0.0.1:${env.PORT}/none` },
         /DATABASE_URL does not answer/,
+    );
+    await assertOneLine(
+        ['api'],
+        { ...env, RAILS_WEBHOOK_SECRET: 'whsec_abcde' },
+        /followed by base64/,
     );
     const squatter = createServer().listen(env.PORT, '127.0.0.1');
     t.after(() => squatter.close());
@@ -69,4 +74,12 @@ test('the whole sandbox keeps its data through a kill, and finishes a pending sa
     await assert.rejects(user.sell('10', DEMO.pin), /paused/);
     assert.equal((await runCli(['admin', 'reconcile'], env)).code, 0);
     assert.equal(await running.stop(), 0);
+});
+
+test('opening the API to the network leaves the control page on loopback', async (t) => {
+    const env = { ...(await sandboxEnv()), HOST: '0.0.0.0' };
+    const rails = await startProcess(CLI, ['rails'], env);
+    t.after(() => rails.stop());
+    assert.equal((await fetch(urlAt(env.SANDBOX_PORT))).status, 200);
+    await assert.rejects(fetch(`http://127.0.0.2:${env.SANDBOX_PORT}`));
 });

@@ -87,6 +87,22 @@ describe('live mode', { skip: !SERVER && 'needs PostgreSQL: npm run test:postgre
         assert.equal(codes.filter((code) => code === 'WRONG_PASSWORD').length, 10);
     });
 
+    test('callers behind a proxy on this machine have limits of their own', async () => {
+        const guessFrom = async (address) => {
+            const reply = await fetch(`${urlAt(env.PORT)}/api/auth/login`, {
+                method: 'POST',
+                headers: { 'content-type': 'application/json', 'x-forwarded-for': address },
+                body: JSON.stringify({ contact: 'proxied@example.com', password: 'a guess' }),
+            });
+            return reply.status;
+        };
+        for (let guess = 0; guess < 10; guess++) await guessFrom('192.0.2.1');
+        assert.deepEqual(
+            [await guessFrom('192.0.2.9, 192.0.2.1'), await guessFrom('192.0.2.2')],
+            [429, 401],
+        );
+    });
+
     test('a live database does not open in the sandbox', async () => {
         assert.match((await runCli(['api'], env)).output, /made in live mode/);
     });

@@ -14,7 +14,14 @@ import { claimFolder, recordChain } from './folder.js';
 import { welcome } from './welcome.js';
 
 /** The rest could name a real database, connector or mail server, which a devnet must never touch. */
-const HONOURED = ['HOST', 'PORT', 'SANDBOX_PORT', 'PUBLIC_URL', 'RATE_LIMIT_PER_MINUTE'];
+const HONOURED = [
+    'HOST',
+    'PORT',
+    'SANDBOX_HOST',
+    'SANDBOX_PORT',
+    'PUBLIC_URL',
+    'RATE_LIMIT_PER_MINUTE',
+];
 const DEMO_HOLDINGS = { USDT: '1000', ETH: '0.4' };
 
 function environmentOf(given, folder) {

@@ -1,36 +1,42 @@
 import { acceptTasks } from '@crypto-naira/service/db/relay';
 import { listen } from '@crypto-naira/service/listen';
-import { repeat } from '@crypto-naira/service/repeat';
 import { drain } from '@crypto-naira/service/shutdown';
 import { SECOND } from '@crypto-naira/service/time';
 import { runTask } from './admin/tasks.js';
-import { createApp } from './app.js';
 import { openContext } from './context.js';
 import { readWatchedPairs } from './features/incoming/networks.js';
 import { readPriceFeed } from './features/prices/feed.js';
+import { createApp } from './http/app.js';
 import { startWorker } from './jobs/worker.js';
+
+/** What every process keeps reading from the rails, so that no request waits on them to know. */
+function watchRails(ctx) {
+    const watch = (name, read) => ctx.loops.start(name, { everyMs: 5 * SECOND }, read).firstRun;
+    return Promise.all([
+        watch('reading prices', () => readPriceFeed(ctx)),
+        watch('reading networks', () => readWatchedPairs(ctx)),
+        watch('reading the float', ctx.float.read),
+        watch('reading banks', ctx.rails.banks),
+        watch('reading billers', ctx.rails.billers),
+    ]);
+}
 
 /** Runs the API, the worker or both, as ROLE says. Returns `{ctx, server, stop}`. */
 export async function startServer(settings, overrides) {
     const ctx = await openContext(settings, overrides);
-    const priceFeed = repeat('reading prices', 5 * SECOND, ctx.log, () => readPriceFeed(ctx));
-    const pairs = repeat('reading networks', 5 * SECOND, ctx.log, () => readWatchedPairs(ctx));
     let server;
     let worker;
 
     async function stop() {
         if (server) await drain(server);
-        await Promise.all([worker?.stop(), priceFeed.stop(), pairs.stop()]);
+        await ctx.loops.stop();
+        await worker?.finish();
         await ctx.close();
     }
 
     try {
-        await Promise.all([priceFeed.firstRun, pairs.firstRun]);
-        if (settings.role !== 'worker') {
-            server = await listen(createApp(ctx), settings, 'PORT');
-            // Longer than proxies keep an idle connection, so that none is closed under a request.
-            server.keepAliveTimeout = 75 * SECOND;
-        }
+        await watchRails(ctx);
+        if (settings.role !== 'worker') server = await listen(createApp(ctx), settings, 'PORT');
     } catch (error) {
         await stop();
         throw error;

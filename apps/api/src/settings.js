@@ -17,6 +17,9 @@ import { z } from 'zod';
 
 const strongSecret = z.string(REQUIRED).min(32, 'must have at least 32 characters');
 
+/** A proxy of ours has a private address, and a caller on the internet cannot. */
+const PRIVATE_NETWORKS = 'loopback, linklocal, uniquelocal';
+
 const urlSettingOf = (part) => `RAILS_${part.toUpperCase()}_URL`;
 
 const common = commonSettings.extend({
@@ -24,7 +27,8 @@ const common = commonSettings.extend({
     PORT: port.default(5000),
     RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1e15).default(600),
     CODES_PER_HOUR: wholeNumber(1, 100_000).default(2000),
-    TRUST_PROXY: wholeNumber(0, 10).default(0),
+    CALLS_PER_BANK: wholeNumber(1, 100_000).default(100),
+    TRUST_PROXY: wholeNumber(0, 10).optional(),
     SUPPORT_CONTACT: z.string().optional(),
     RAILS_URL: httpUrl.optional(),
     ...Object.fromEntries(PARTS.map((part) => [urlSettingOf(part), httpUrl.optional()])),
@@ -39,6 +43,7 @@ const live = common.extend({
 
 const sandbox = common.extend({
     DATABASE_URL: databaseUrl.optional(),
+    SANDBOX_HOST: z.string().default('127.0.0.1'),
     SANDBOX_PORT: port.optional(),
     JWT_SECRET: z.string(),
     PIN_PEPPER: z.string(),
@@ -50,7 +55,7 @@ function addSandboxDefaults(values) {
         throw new SetupError('ROLE must be all without DATABASE_URL.');
     }
     values.SANDBOX_PORT ??= values.PORT + 1;
-    values.RAILS_URL ??= localUrl(values.HOST, values.SANDBOX_PORT);
+    values.RAILS_URL ??= localUrl(values.SANDBOX_HOST, values.SANDBOX_PORT);
     values.PUBLIC_URL ??= localUrl(values.HOST, values.PORT);
     values.SUPPORT_CONTACT ??= 'support@example.com';
 }
@@ -63,6 +68,7 @@ export function readSettings(env) {
         sandbox,
     });
     if (values.MODE === 'sandbox') addSandboxDefaults(values);
+    values.TRUST_PROXY ??= values.MODE === 'live' ? PRIVATE_NETWORKS : 0;
     values.SUPPORT_CONTACT ??= `support@${new URL(values.PUBLIC_URL).hostname}`;
     const urls = PARTS.map((part) => [part, values[urlSettingOf(part)] ?? values.RAILS_URL]);
     return { ...inCamelCase(values), railsUrls: Object.fromEntries(urls) };

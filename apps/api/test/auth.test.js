@@ -210,6 +210,7 @@ test('a username can be changed to a free one, and search matches only a whole o
     );
     ok(await user.call('patch', '/me', { username: '@Rent.Money' }));
     assert.deepEqual(ok(await other.post('/users/lookup', { handle: user.phone })), {
+        id: user.id,
         fullName: 'Test Trader',
         username: 'rent.money',
     });

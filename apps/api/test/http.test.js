@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { openApiDocument } from '../src/openapi.js';
-import { appRoutes } from '../src/routes.js';
+import { openApiDocument } from '../src/http/openapi.js';
+import { appRoutes } from '../src/http/routeTable.js';
 import { assertRefused, ok, useStack } from './support/stack.js';
 import { newPhone, newUser } from './support/users.js';
 

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, MINUTE, SECOND } from '@crypto-naira/service/time';
 import { readWatchedPairs } from '../src/features/incoming/networks.js';
-import { startWorker } from '../src/jobs/worker.js';
 import { depositTo, flagged, houseBalance } from './support/deposits.js';
 import { assertRefused, ok, useStack } from './support/stack.js';
 import { newUser } from './support/users.js';
@@ -82,8 +81,7 @@ test('an event in doubt has a worker read the statement without waiting for its 
     const { user, happens } = await newDeposit();
     await happens(1);
     const [{ id }] = await history(user);
-    const worker = startWorker(stack.ctx);
-    t.after(() => worker.stop());
+    stack.startWorker(t);
     await stack.sweep();
     const changed = user.get(`/transactions/${id}?wait=10`);
     await happens(3, { amount: '0.7' });

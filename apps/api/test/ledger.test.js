@@ -1,14 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'kysely';
-import { recordChanges } from '../src/db/changes.js';
-import { HOUSE, move, posting, walletOf } from '../src/ledger/postings.js';
-import { newTransaction } from '../src/money/records.js';
+import { HOUSE, move, post, posting, walletOf } from '../src/ledger/postings.js';
+import { addTransaction, newTransaction } from '../src/money/transactions.js';
 import { ok, useStack } from './support/stack.js';
 import { newUser } from './support/users.js';
 
 const stack = useStack();
-const record = (changes) => recordChanges(stack.ctx.db, { at: stack.now(), ...changes });
 
 test('the database itself refuses what must never happen', async () => {
     const user = await newUser(stack, { USDT: '100' });
@@ -31,13 +29,11 @@ test('the database itself refuses what must never happen', async () => {
         status: 'pending',
     });
 
-    await assert.rejects(record({ postings: [refund] }), /ledger_entries_pkey/);
-    await assert.rejects(record({ postings: [overdraft] }), /balances_amount_check/);
-    await assert.rejects(
-        record({ postings: [{ ...refund, step: 'other', entries: refund.entries.slice(1) }] }),
-        /sum to zero/,
-    );
-    await assert.rejects(record({ transactions: [sameQuote] }), /quote_id/);
+    const lopsided = refund.slice(1).map((entry) => ({ ...entry, step: 'other' }));
+    await assert.rejects(stack.record(post(refund)), /ledger_entries_once/);
+    await assert.rejects(stack.record(post(overdraft)), /balances_amount_check/);
+    await assert.rejects(stack.record(post(lopsided)), /sum to zero/);
+    await assert.rejects(stack.record(addTransaction(sameQuote)), /quote_id/);
     await assert.rejects(sql`delete from ledger_entries`.execute(stack.ctx.db), /append-only/);
     assert.equal(await user.balance(), '100');
     assert.deepEqual(await stack.admin('reconcile'), {

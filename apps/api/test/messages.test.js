@@ -4,14 +4,14 @@ import { DAY, HOUR, MINUTE, SECOND } from '@crypto-naira/service/time';
 import { formatPowerToken } from '@crypto-naira/shared/format';
 import { lagosDayEnd } from '@crypto-naira/shared/lagosTime';
 import fc from 'fast-check';
-import { recordChanges } from '../src/db/changes.js';
+import { notify } from '../src/db/notify.js';
+import { transact } from '../src/db/transact.js';
+import { billRail } from '../src/features/bills/rail.js';
 import { wordMessage } from '../src/features/notifications/messageText.js';
+import { receivedNotice, reversedNotice } from '../src/features/notifications/paymentNotices.js';
 import { WAIT_FOR_APP_MS, claimMessages } from '../src/features/notifications/unsentMessages.js';
 import { replyAsAgent } from '../src/features/support/tickets.js';
 import { sendQueuedMessages } from '../src/jobs/messages.js';
-import { paidNotice, receivedNotice, reversedNotice } from '../src/money/notices.js';
-import { settle } from '../src/money/settle.js';
-import { claimDue } from '../src/money/settlementQueue.js';
 import { assertRefused, ok, useStack } from './support/stack.js';
 import { PASSWORD, PIN, codeFor, newPhone, newUser } from './support/users.js';
 
@@ -55,7 +55,7 @@ const newestReference = async (user) => (await user.get('/transactions')).transa
 
 async function replyTo(user, text) {
     const ticket = ok(await user.post('/tickets', { text: 'Help' }));
-    await stack.ctx.db.transaction().execute((trx) => replyAsAgent(trx, stack.now(), ticket, text));
+    await transact(stack.ctx, (trx, at) => replyAsAgent(trx, at, ticket, text));
 }
 
 describe('money that lands', () => {
@@ -123,13 +123,10 @@ describe('money that lands', () => {
         await credit(user, 9_999);
         await credit(user, 10_000);
         const notice = { userId: user.id, title: 'TRX received', body: '1 TRX is in your wallet.' };
-        await recordChanges(stack.ctx.db, {
-            at: stack.now(),
-            notifications: [
-                { ...notice, message: { kind: 'incoming', worthKobo: 0 } },
-                { ...notice, message: { kind: 'incoming' } },
-            ],
-        });
+        await stack.record(
+            notify({ ...notice, message: { kind: 'incoming', worthKobo: 0 } }),
+            notify({ ...notice, message: { kind: 'incoming' } }),
+        );
         await workAfter(MINUTE);
         const amounts = user.texts().map((text) => text.match(/NGN \S+|1 TRX/)[0]);
         assert.deepEqual(amounts.sort(), ['1 TRX', 'NGN 100']);
@@ -198,8 +195,8 @@ describe('payments and support', () => {
         assert.deepEqual([(await user.reload({ id })).status, user.texts()], ['completed', []]);
 
         ok(await stack.sendEvent('bill.updated', { reference }));
-        const [job] = await claimDue(stack.ctx.db, stack.now(), 1);
-        await Promise.all([settle(stack.ctx, job), settle(stack.ctx, job)]);
+        const [job] = await stack.claim();
+        await Promise.all([stack.settle(job), stack.settle(job)]);
         await workAfter(MINUTE);
         const token = formatPowerToken(stack.world.bills.get(reference).token);
         assert.deepEqual(
@@ -382,7 +379,7 @@ describe('an SMS', () => {
                 cryptoAmount: '1234.123456789012345678',
             };
             for (const [notice, ...kept] of [
-                [paidNotice(transaction), 'NGN 4,999,999.99', formatPowerToken(token)],
+                [billRail.notices.paid(transaction), 'NGN 4,999,999.99', formatPowerToken(token)],
                 [receivedNotice(transaction), 'NGN 4,999,999.99'],
                 [reversedNotice({ ...transaction, ...sale }), '1,234.123456789012345678 ETH'],
             ]) {
@@ -399,7 +396,7 @@ describe('an SMS', () => {
     test('points to the app when a token cannot fit whole', () => {
         const details = { token: '1234567890'.repeat(10) };
         assert.equal(
-            smsOf(paidNotice({ ...bill, counterparty: 'Ikeja Electric', details })),
+            smsOf(billRail.notices.paid({ ...bill, counterparty: 'Ikeja Electric', details })),
             'Crypto Naira: Bill paid. Open the app to see it.',
         );
     });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE, SECOND, plus } from '@crypto-naira/service/time';
+import { flagged } from './support/deposits.js';
 import { assertRefused, ok, useStack } from './support/stack.js';
 import { newUser } from './support/users.js';
 
@@ -8,14 +9,14 @@ const stack = useStack();
 const quoteBtc = (user) =>
     user.post('/quotes', { assetCode: 'BTC', side: 'sell', cryptoAmount: '0.001' });
 
-function distortFeed(t, { btc = '60000', shiftMs = 0 }) {
+function distortFeed(t, { btc = '60000', usdt = '1', shiftMs = 0 }) {
     const { feed } = stack.world.prices;
     return t.mock.method(stack.world.prices, 'feed', () => {
         const reading = feed();
         return {
             ...reading,
             asOf: plus(reading.asOf, shiftMs),
-            pricesUsd: { ...reading.pricesUsd, BTC: btc },
+            pricesUsd: { ...reading.pricesUsd, BTC: btc, USDT: usdt },
         };
     }).mock;
 }
@@ -23,7 +24,6 @@ function distortFeed(t, { btc = '60000', shiftMs = 0 }) {
 const BAD_READINGS = {
     zero: { btc: '0' },
     negative: { btc: '-60000' },
-    'ten times the last': { btc: '600000' },
     old: { btc: '61000', shiftMs: -10 * MINUTE },
     'from the future': { btc: '61000', shiftMs: MINUTE },
 };
@@ -76,6 +76,63 @@ test('a disabled asset cannot be traded and still shows', async () => {
     );
     assert.equal((await user.get('/home')).cryptoValueKobo, 750_000);
     assert.equal((await user.get('/prices/BUSD/history')).points.length, 49);
+});
+
+test('a zero or future reading is logged', () => {
+    assert.match(stack.logLines.join(), /ignored a price that is zero.*dated in the future/s);
+});
+
+test('a fall stops quotes and confirms at once, in that asset alone, until the price is back', async () => {
+    const user = await newUser(stack, { BTC: '1', USDT: '100' });
+    const quote = ok(await quoteBtc(user));
+    const paid = stack.world.payouts.all().length;
+    stack.world.conditions.set({ priceMovePercent: -25 });
+    await stack.passTime(5 * SECOND);
+    assertRefused(await quoteBtc(user), 503, 'PRICES_UNAVAILABLE');
+    assertRefused(await user.confirm(quote), 503, 'PRICES_UNAVAILABLE');
+    const { prices } = await user.get('/prices');
+    assert.deepEqual(
+        prices.map(({ assetCode }) => assetCode),
+        ['USDT', 'BUSD', 'USDC'],
+    );
+    await stack.passTime(5 * SECOND);
+    assert.deepEqual([await user.balance('BTC'), stack.world.payouts.all().length], ['1', paid]);
+    assert.equal((await flagged(stack, /^BTC moved from ₦90,000,000 to ₦67,500,000/)).length, 1);
+
+    stack.world.conditions.reset();
+    await stack.passTime(5 * SECOND);
+    ok(await user.confirm(quote));
+});
+
+test('small steps that add up to a jump stop trading at the second', async () => {
+    const user = await newUser(stack, { USDT: '1000', tier: 2 });
+    const codes = [];
+    for (let step = 1; step <= 6; step++) {
+        stack.world.conditions.set({ usdNgn: (1500 * 1.14 ** step).toFixed(2) });
+        await stack.passTime(5 * SECOND);
+        codes.push(
+            (await user.post('/quotes', { assetCode: 'USDT', side: 'sell', cryptoAmount: '1000' }))
+                .status,
+        );
+    }
+    assert.deepEqual([codes, await user.balance()], [[200, 503, 503, 503, 503, 503], '1000']);
+    stack.world.conditions.reset();
+    await stack.passTime(10 * MINUTE);
+});
+
+test('a dollar coin is never accepted above $1.03, however long that holds', async (t) => {
+    const user = await newUser(stack);
+    for (const usdt of ['1.04', '1.5']) {
+        const feed = distortFeed(t, { usdt });
+        for (let minute = 0; minute < 8; minute++) await stack.passTime(MINUTE);
+        const quote = await user.post('/quotes', {
+            assetCode: 'USDT',
+            side: 'sell',
+            cryptoAmount: '10',
+        });
+        assertRefused(quote, 503, 'PRICES_UNAVAILABLE');
+        feed.restore();
+    }
 });
 
 test('a jump is believed once it has held for 5 minutes', async (t) => {

@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { RailsError } from '@crypto-naira/rails/client';
 import fc from 'fast-check';
-import { recordChanges } from '../src/db/changes.js';
-import { HOUSE, move, posting, walletOf } from '../src/ledger/postings.js';
-import { runScenario, scenarios } from './support/simulation.js';
+import { REPORTS } from '../src/features/incoming/reports.js';
+import { HOUSE, move, post, posting, walletOf } from '../src/ledger/postings.js';
+import { scenarios } from './support/scenarios.js';
+import { runScenario } from './support/simulation.js';
 import { useStack } from './support/stack.js';
 
 const stack = useStack({ CODES_PER_HOUR: '100000' });
@@ -59,9 +60,63 @@ test('the simulation catches a planted double refund', async () => {
             const again = posting(id, 'planted', [
                 move(HOUSE.trading, walletOf(user.id), cryptoAmount, 'USDT'),
             ]);
-            await recordChanges(stack.ctx.db, { at: stack.now(), postings: [again] });
+            await stack.record(post(again));
         }
     }
     const { errorInstance } = await simulate({ endOnFailure: true }, refundAgain);
     assert.match(errorInstance.message, /USDT balance/);
 });
+
+/** Has the worker's claims and repeated sends read `false` where they read a hold. */
+function blindWorkerTo(t, column) {
+    const executor = stack.ctx.db.getExecutor();
+    const run = executor.executeQuery.bind(executor);
+    t.mock.method(executor, 'executeQuery', (query) =>
+        run({ ...query, sql: query.sql.replace(`select ${column} from`, 'select false from') }),
+    );
+}
+
+const PLANTED = {
+    'deposit that changes its identity': {
+        plant(t) {
+            const { apply } = REPORTS.deposit;
+            t.mock.method(REPORTS.deposit, 'apply', (trx, at, seen, source) =>
+                apply(trx, at, { ...seen, index: source.readAt ? 1 : 0 }, source),
+            );
+            t.mock.method(REPORTS.deposit, 'isKnown', () => false);
+        },
+        caught: /USDT balance/,
+    },
+    'reliance on events': {
+        plant: (t) => void t.mock.method(stack.ctx.rails.statements[0], 'read', () => []),
+        caught: /balance is wrong|at the rails/,
+    },
+    'trust in late events': {
+        plant(t) {
+            const { apply } = REPORTS.deposit;
+            t.mock.method(REPORTS.deposit, 'apply', (trx, at, seen) =>
+                apply(trx, at, seen, { readAt: at }),
+            );
+        },
+        caught: /frozen for nothing/,
+    },
+    'sale through a price jump': {
+        plant: () => () => stack.ctx.db.updateTable('prices').set({ jump: null }).execute(),
+        caught: /at an old price/,
+    },
+    'send to a frozen user': {
+        plant: (t) => blindWorkerTo(t, 'frozen'),
+        caught: /sent in a freeze/,
+    },
+    'send in a pause': {
+        plant: (t) => blindWorkerTo(t, 'payouts_paused'),
+        caught: /sent in a pause/,
+    },
+};
+
+for (const [fault, { plant, caught }] of Object.entries(PLANTED)) {
+    test(`the simulation catches a planted ${fault}`, async (t) => {
+        const { errorInstance } = await simulate({ endOnFailure: true }, plant(t));
+        assert.match(errorInstance.message, caught);
+    });
+}

@@ -19,7 +19,8 @@ export async function beSoleGateway({ database, log }, onReplaced) {
     let holder;
 
     async function hold() {
-        if (holder) return;
+        // A connection that has gone silent times out on this, which ends it.
+        if (holder) return holder.query('select');
         const client = database.createClient().on('error', () => {});
         try {
             await client.connect();

@@ -4,9 +4,10 @@ import { join } from 'node:path';
 import { after, before, test } from 'node:test';
 import { startAnvil } from '../../../scripts/devnet/anvil.js';
 import { deployFeed } from '../../../scripts/devnet/contracts.js';
+import { eventually } from '../../../scripts/eventually.js';
 import { freePort, runCli } from '../../../scripts/processes.js';
 import { urlAt } from '../../../scripts/sandboxEnv.js';
-import { TEST_KEYS, eventually, prepareGateway } from './support/gateway.js';
+import { TEST_KEYS, prepareGateway } from './support/gateway.js';
 import { MAIL_FROM, startMailServer } from './support/mailServer.js';
 import { alter, refuse, startNodeProxy } from './support/nodeProxy.js';
 

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { deploy, deployToken } from '../../../scripts/devnet/contracts.js';
+import { eventually } from '../../../scripts/eventually.js';
 import { startEvmWallet } from './support/evmWallet.js';
-import { PIN, eventually } from './support/wallet.js';
+import { PIN } from './support/wallet.js';
 
 const { ethereum, bsc, newUser, admin, stop } = await startEvmWallet();
 after(stop);

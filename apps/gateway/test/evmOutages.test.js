@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, afterEach, test } from 'node:test';
 import { createLog } from '@crypto-naira/service/log';
+import { eventually } from '../../../scripts/eventually.js';
 import { openWalletDatabase } from '../../api/src/db/open.js';
 import { readSettings } from '../../api/src/settings.js';
 import { startEvmWallet } from './support/evmWallet.js';
 import { alter, hang, hangUp, refuse } from './support/nodeProxy.js';
-import { eventually } from './support/wallet.js';
 
 const { ethereum, bsc, gateway, api, env, newUser, stop } = await startEvmWallet();
 const { proxy } = ethereum;

@@ -5,10 +5,10 @@ import { createLog } from '@crypto-naira/service/log';
 import { DAY, HOUR, MINUTE, SECOND, plus } from '@crypto-naira/service/time';
 import { startAnvil } from '../../../scripts/devnet/anvil.js';
 import { deployFeed, deployToken } from '../../../scripts/devnet/contracts.js';
+import { eventually } from '../../../scripts/eventually.js';
 import { sandboxEnv } from '../../../scripts/sandboxEnv.js';
 import { createChain } from '../src/chains/evm/index.js';
 import { createPrices } from '../src/prices/index.js';
-import { eventually } from './support/gateway.js';
 import { hang, hangUp, startNodeProxy } from './support/nodeProxy.js';
 
 const env = await sandboxEnv(process.env.TEST_DATABASE_URL);

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startAnvil } from '../../../scripts/devnet/anvil.js';
 import { deployFeed } from '../../../scripts/devnet/contracts.js';
-import { TEST_KEYS, eventually, startWallet } from './support/wallet.js';
+import { eventually } from '../../../scripts/eventually.js';
+import { TEST_KEYS, startWallet } from './support/wallet.js';
 
 const anvil = await startAnvil();
 const btc = await deployFeed(anvil, { price: '64000.5' });

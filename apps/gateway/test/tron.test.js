@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { eventually } from '../../../scripts/eventually.js';
 import {
     STRANGER,
     USDT,
@@ -11,7 +12,7 @@ import {
     transferLog,
     tronAddress,
 } from './support/tronNode.js';
-import { TEST_KEYS, eventually, startWallet } from './support/wallet.js';
+import { TEST_KEYS, startWallet } from './support/wallet.js';
 
 const TRX = 1_000_000;
 const GAS_WALLET = tronAddress('the operator');

@@ -6,6 +6,10 @@ const MODES = {
     'lost-reply': 'lost reply',
     timeout: 'timeout',
     outage: 'outage',
+    hanging: 'hanging',
+    throttled: 'asks us to wait a minute',
+    sluggish: 'answers in 2 to 8 seconds',
+    'late-token': 'power token after 20 seconds',
     'returned-later': 'returned after 20 seconds',
     mixed: 'one in five faulty',
 };
@@ -19,6 +23,7 @@ const NEXT_OUTCOMES = { pending: { Pay: 'paid', Fail: 'failed' }, paid: { Return
 
 const byId = (id) => document.getElementById(id);
 const sending = byId('deposits').elements;
+const conditions = document.querySelectorAll('[data-condition]');
 let state;
 let followed;
 let shownState;
@@ -118,6 +123,8 @@ function showSwitches() {
     byId('payout-mode').value = (payouts[byId('payout-bank').value] ?? payouts.all).mode;
     byId('bill-mode').value = bills.all.mode;
     byId('price-mode').value = prices;
+    for (const select of conditions)
+        select.value = String(state.conditions[select.dataset.condition]);
     const overrides = state.banks.filter(({ code }) => payouts[code]);
     byId('overrides').textContent = overrides
         .map(({ code, name }) => `${name}: ${MODES[payouts[code].mode]}.`)
@@ -191,6 +198,9 @@ byId('payout-mode').onchange = setPayoutMode;
 byId('payout-bank').onchange = showSwitches;
 byId('bill-mode').onchange = ({ target }) => change('bills', { mode: target.value });
 byId('price-mode').onchange = ({ target }) => change('prices', { mode: target.value });
+for (const select of conditions)
+    select.onchange = () =>
+        change('conditions', { [select.dataset.condition]: JSON.parse(select.value) });
 
 await refresh();
 byId('payout-bank').append(...state.banks.map(({ code, name }) => new Option(name, code)));

@@ -146,6 +146,39 @@
                             <option value="stale">stale (trading stops in 2 minutes)</option>
                         </select></label
                     >
+                    <label data-needs="prices"
+                        >The market<select data-condition="priceMovePercent">
+                            <option value="0">as usual</option>
+                            <option value="-10">down 10%</option>
+                            <option value="-25">down 25% (halts trading)</option>
+                        </select></label
+                    >
+                    <label
+                        >The bank's float<select data-condition="floatKobo">
+                            <option value="null">endless</option>
+                            <option value="10000000">₦100,000</option>
+                            <option value="0">empty</option>
+                        </select></label
+                    >
+                    <label
+                        >Bank and biller lists<select data-condition="listsDown">
+                            <option value="false">up</option>
+                            <option value="true">down</option>
+                        </select></label
+                    >
+                    <label
+                        >SMS<select data-condition="smsDown">
+                            <option value="false">up</option>
+                            <option value="true">down</option>
+                        </select></label
+                    >
+                    <label
+                        >Events<select data-condition="lostEventsPercent">
+                            <option value="0">all arrive</option>
+                            <option value="20">a fifth are lost</option>
+                            <option value="100">all are lost</option>
+                        </select></label
+                    >
                     <p id="overrides" class="wide"></p>
                 </form>
             </section>

@@ -48,10 +48,12 @@ export function findBiller(providerCode) {
     return BILLERS.find(({ code }) => code === providerCode);
 }
 
+export const isPostpaid = (customerNumber) => customerNumber.endsWith('9999');
+
 export function inspectBill({ providerCode, customerNumber }) {
     const provider = findBiller(providerCode);
     const isKnown = provider && (!provider.validates || holderOf(customerNumber));
     return isKnown
-        ? { hasToken: provider.category === 'power' }
+        ? { hasToken: provider.category === 'power' && !isPostpaid(customerNumber) }
         : { rejection: 'The provider has no such customer.' };
 }

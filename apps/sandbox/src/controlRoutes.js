@@ -11,6 +11,7 @@ import express from 'express';
 import { z } from 'zod';
 import { BANKS } from './bank.js';
 import { PAIRS } from './chain.js';
+import { conditionsSchema } from './conditions.js';
 import { BEHAVIOURS } from './payments.js';
 
 const SHOWN_ROWS = 30;
@@ -58,6 +59,7 @@ function stateOf(world, setup) {
             bills: world.bills.switches(),
             prices: world.prices.mode(),
         },
+        conditions: world.conditions.all(),
         messages: newest(world.messages.all()),
         addresses: newest(world.chain.addresses()),
         virtualAccounts: newest(world.virtualBank.accounts()),
@@ -78,6 +80,10 @@ export function controlRoutes(world, setup) {
         res.json({
             mode: world.prices.setMode(z.enum(['fixed', 'moving', 'stale']).parse(req.body?.mode)),
         });
+    });
+    router.put('/conditions', (req, res) => {
+        world.conditions.set(conditionsSchema.parse(req.body));
+        res.json(world.conditions.all());
     });
     for (const kind of ['payouts', 'bills']) {
         router.put(`/${kind}`, (req, res) => {

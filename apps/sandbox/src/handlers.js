@@ -1,11 +1,15 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { ConnectorError } from '@crypto-naira/rails/serve';
 import { BANKS, accountNameAt, holderOf } from './bank.js';
-import { BILLERS, findBiller } from './billers.js';
+import { BILLERS, findBiller, isPostpaid } from './billers.js';
 import { PAIRS } from './chain.js';
 
 function answer({ payment, reply }, req) {
     if (reply === 'error') throw new ConnectorError(503, 'The bank is down.');
+    if (reply === 'wait')
+        throw new ConnectorError(429, 'Too many calls.', { retryAfterSeconds: 60 });
+    if (reply === 'late') return sleep(randomInt(2000, 8001), answer({ payment }));
     if (reply === 'lost') req.socket.destroy();
     if (reply) return new Promise(() => {});
     if (!payment) return null;
@@ -13,9 +17,15 @@ function answer({ payment, reply }, req) {
     return { status, reason, sessionId, token };
 }
 
-/** The sandbox as a connector of all five parts. Its bank has no float to run out of. */
+/** The sandbox as a connector of all five parts. */
 export function railsHandlers(world) {
-    const { payouts, bills, messages } = world;
+    const { payouts, bills, messages, conditions } = world;
+
+    function list(reply) {
+        if (conditions.get('listsDown')) throw new ConnectorError(503, 'The lists are down.');
+        return reply;
+    }
+
     return {
         networks: () => ({ pairs: PAIRS }),
         address: ({ network, ownerId }) => ({
@@ -27,11 +37,13 @@ export function railsHandlers(world) {
         priceHistory: ({ assetCode }) => world.prices.history(assetCode),
 
         sendMessage({ id = randomUUID(), ...message }) {
+            if (conditions.get('smsDown') && !message.to.includes('@'))
+                throw new ConnectorError(503, 'SMS is down.');
             if (!messages.get(id))
                 messages.set(id, { id, ...message, at: world.now().toISOString() });
         },
 
-        banks: () => ({ banks: BANKS }),
+        banks: () => list({ banks: BANKS }),
         findAccount({ bankCode, accountNumber }) {
             const accountName = accountNameAt(bankCode, accountNumber);
             return accountName && { accountName };
@@ -43,11 +55,15 @@ export function railsHandlers(world) {
         sendPayout: ({ reference, ...payout }, req) =>
             answer(payouts.receive(reference, payout), req),
         findPayout: ({ reference }, req) => answer(payouts.find(reference), req),
+        float() {
+            const balanceKobo = conditions.get('floatKobo');
+            return balanceKobo === null ? null : { balanceKobo };
+        },
 
-        billers: () => ({ billers: BILLERS }),
+        billers: () => list({ billers: BILLERS }),
         findCustomer({ code, customerNumber }) {
             const name = findBiller(code) && holderOf(customerNumber);
-            return name && { name };
+            return name && { name, postpaid: isPostpaid(customerNumber) };
         },
         sendBill: ({ reference, ...bill }, req) => answer(bills.receive(reference, bill), req),
         findBill: ({ reference }, req) => answer(bills.find(reference), req),

@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { createEventSender } from '@crypto-naira/rails/events';
 import { createLog } from '@crypto-naira/service/log';
 
 /** Events for the API, kept until it takes them. `apiUrl()` is asked when the first one goes. */
-export function createOutbox(store, { apiUrl, webhookSecret }) {
+export function createOutbox(store, { apiUrl, webhookSecret, conditions }) {
     const events = store.table('events');
     const outbox = {
         waiting: () => events.entries().map(([id, event]) => ({ id, ...event })),
@@ -14,7 +14,10 @@ export function createOutbox(store, { apiUrl, webhookSecret }) {
     let sender;
 
     return {
-        add: (type, data, group) => events.set(`msg_${randomUUID()}`, { type, data, group }),
+        add(type, data, group) {
+            if (randomInt(100) >= conditions.get('lostEventsPercent'))
+                events.set(`msg_${randomUUID()}`, { type, data, group });
+        },
         waiting: events.count,
         /** Loses the events that are waiting. */
         clear() {

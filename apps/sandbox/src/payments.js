@@ -5,7 +5,8 @@ import { newSessionId, randomDigits } from './digits.js';
  * How the bank or biller treats a new payment:
  *   status   what it is at first, or nothing if the call never arrives
  *   later    what it becomes after the switch's delay, with an event
- *   reply    'lost' drops the connection, 'never' leaves it hanging, and 'error' answers 503
+ *   reply    'lost' drops the connection, 'never' leaves it hanging, 'late' takes 2 to 8 seconds,
+ *            'error' answers 503, and 'wait' answers 429
  */
 export const BEHAVIOURS = {
     completed: { status: 'paid' },
@@ -15,6 +16,10 @@ export const BEHAVIOURS = {
     'lost-reply': { status: 'paid', reply: 'lost' },
     timeout: { status: 'paid', reply: 'never' },
     outage: { reply: 'error' },
+    hanging: { reply: 'never' },
+    throttled: { reply: 'wait' },
+    sluggish: { status: 'paid', reply: 'late' },
+    'late-token': { status: 'paid', later: 'paid', holdsToken: true },
     'returned-later': { status: 'paid', later: 'returned' },
 };
 
@@ -30,14 +35,18 @@ const REASONS = {
 };
 
 /** Payouts or bills, as `kind` says. `inspect(instruction)` gives `{rejection?, hasToken?}`. */
-export function createPayments(kind, { store, statement, outbox, now }, inspect) {
+export function createPayments(kind, { store, statement, outbox, conditions, now }, inspect) {
     const payments = statement.table(`${kind}s`);
     const switches = store.table(`${kind}Switches`);
     const scheduled = store.table(`${kind}Changes`);
     const turnedAway = new Set();
 
-    const switchFor = (bankCode) =>
-        switches.get(bankCode) ?? switches.get('all') ?? { mode: 'completed' };
+    // The bank or biller of each reference that was turned away, whose re-queries fare the same.
+    const payees = new Map();
+
+    const payeeOf = (payment) => payment?.bankCode ?? payment?.providerCode;
+    const switchFor = (payee) =>
+        switches.get(payee) ?? switches.get('all') ?? { mode: 'completed' };
 
     function mixedMode(reference) {
         const draw = hash('sha256', reference, 'buffer').readUInt32BE() % (FAULTS.length * 5);
@@ -49,9 +58,13 @@ export function createPayments(kind, { store, statement, outbox, now }, inspect)
         return mode;
     }
 
-    function save(payment, status, reason = REASONS[kind][status]) {
+    function save(payment, status, { reason = REASONS[kind][status], holdsToken } = {}) {
         const needsToken = status === 'paid' && !payment.token && inspect(payment).hasToken;
-        const token = needsToken ? randomDigits(20) : payment.token;
+        const token = needsToken && !holdsToken ? randomDigits(20) : payment.token;
+        const floatKobo = conditions.get('floatKobo');
+        const taken = (state) => (['pending', 'paid'].includes(state) ? payment.amountKobo : 0);
+        if (floatKobo !== null)
+            conditions.set({ floatKobo: floatKobo + taken(payment.status) - taken(status) });
         return payments.set(payment.reference, {
             ...payment,
             status,
@@ -80,22 +93,25 @@ export function createPayments(kind, { store, statement, outbox, now }, inspect)
         /** Answers a re-query with `{payment?, reply?}`. */
         find(reference) {
             const payment = payments.get(reference);
-            return switchFor(payment?.bankCode).mode === 'outage'
-                ? { reply: 'error' }
-                : { payment };
+            const behaviour = BEHAVIOURS[switchFor(payeeOf(payment) ?? payees.get(reference)).mode];
+            return behaviour && !behaviour.status ? { reply: behaviour.reply } : { payment };
         },
         /** Answers a PUT with `{payment?, reply?}`. A reference is paid at most once. */
         receive(reference, instruction) {
             if (payments.get(reference)) return this.find(reference);
-            const { mode, delayMs = 20_000 } = switchFor(instruction.bankCode);
-            const { status, later, reply } =
+            const { mode, delayMs = 20_000 } = switchFor(payeeOf(instruction));
+            const { status, later, reply, holdsToken } =
                 BEHAVIOURS[mode === 'mixed' ? mixedMode(reference) : mode];
-            if (!status) return { reply };
+            if (!status) {
+                payees.set(reference, payeeOf(instruction));
+                return { reply };
+            }
             const sessionId = kind === 'payout' ? newSessionId(now()) : undefined;
             const received = { kind, reference, ...instruction, sessionId };
-            const { rejection } = inspect(instruction);
-            if (rejection) return { payment: save(received, 'failed', rejection) };
-            const payment = save(received, status);
+            const isShort = (conditions.get('floatKobo') ?? Infinity) < instruction.amountKobo;
+            const { rejection = isShort && 'Insufficient funds' } = inspect(instruction);
+            if (rejection) return { payment: save(received, 'failed', { reason: rejection }) };
+            const payment = save(received, status, { holdsToken });
             if (later)
                 scheduled.set(reference, { status: later, dueAt: now().getTime() + delayMs });
             return { payment, reply };

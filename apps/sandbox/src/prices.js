@@ -9,7 +9,6 @@ const PRICES_USD = {
     BNB: '600',
     TRX: '0.12',
 };
-const USD_NGN = '1500';
 const MINUTE = 60_000;
 const HISTORY_POINTS = 48;
 
@@ -23,17 +22,24 @@ function wandered(assetCode, step) {
         .toFixed();
 }
 
-export function createPrices({ store, now }) {
+export function createPrices({ store, conditions, now }) {
     const switches = store.table('priceSwitch');
     const mode = () => switches.get('mode') ?? 'fixed';
-    const current = (assetCode) =>
-        mode() === 'moving' ? wandered(assetCode, now() / 10_000) : PRICES_USD[assetCode];
+    function current(assetCode) {
+        const price =
+            mode() === 'moving' ? wandered(assetCode, now() / 10_000) : PRICES_USD[assetCode];
+        const movePercent = PRICES_USD[assetCode] === '1' ? 0 : conditions.get('priceMovePercent');
+        return Decimal(price)
+            .times(100 + movePercent)
+            .div(100)
+            .toFixed();
+    }
     return {
         mode,
         setMode: (value) => switches.set('mode', value),
         feed: () => ({
             asOf: new Date(now() - (mode() === 'stale' ? 10 * MINUTE : 0)),
-            usdNgn: USD_NGN,
+            usdNgn: conditions.get('usdNgn'),
             pricesUsd: Object.fromEntries(
                 Object.keys(PRICES_USD).map((code) => [code, current(code)]),
             ),

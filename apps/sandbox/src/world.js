@@ -1,6 +1,7 @@
 import { accountNameAt, createVirtualBank } from './bank.js';
 import { inspectBill } from './billers.js';
 import { createChain } from './chain.js';
+import { createConditions } from './conditions.js';
 import { createOutbox } from './outbox.js';
 import { createPayments } from './payments.js';
 import { createPrices } from './prices.js';
@@ -16,9 +17,10 @@ function inspectPayout({ bankCode, accountNumber }) {
 /** The outside world: a bank, a chain, billers, a price feed and a message inbox. */
 export function openWorld({ dataDir, apiUrl, webhookSecret, now = () => new Date() }) {
     const store = openStore(dataDir);
-    const outbox = createOutbox(store, { apiUrl, webhookSecret });
+    const conditions = createConditions(store);
+    const outbox = createOutbox(store, { apiUrl, webhookSecret, conditions });
     const statement = createStatement(store);
-    const parts = { store, statement, outbox, now };
+    const parts = { store, statement, outbox, conditions, now };
     const payouts = createPayments('payout', parts, inspectPayout);
     const bills = createPayments('bill', parts, inspectBill);
     const chain = createChain(parts);
@@ -26,6 +28,7 @@ export function openWorld({ dataDir, apiUrl, webhookSecret, now = () => new Date
     return {
         now,
         outbox,
+        conditions,
         payouts,
         bills,
         chain,

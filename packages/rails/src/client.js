@@ -1,4 +1,4 @@
-import { SECOND } from '@crypto-naira/service/time';
+import { MINUTE, SECOND } from '@crypto-naira/service/time';
 import { Refusal } from '@crypto-naira/shared/refusal';
 import { Agent, request } from 'undici';
 import { keepCopies } from './copies.js';
@@ -24,7 +24,14 @@ export class RailsError extends Refusal {
         );
         this.part = part;
         this.cause = cause;
+        this.retryAfterMs = cause?.retryAfterMs;
     }
+}
+
+/** Retry-After is seconds or a date. A wait of hours is more likely a mistake, so it is cut. */
+function waitAskedBy({ 'retry-after': asked }) {
+    const ms = /^\d+$/.test(asked) ? asked * SECOND : Date.parse(asked) - Date.now();
+    return ms > 0 ? Math.min(ms, 10 * MINUTE) : undefined;
 }
 
 /** The `urls` of a connector that serves everything. */
@@ -59,7 +66,8 @@ export function createRails({ urls, token, mode }) {
             if (succeeded && route.reply) return route.reply.parse(await reply.body.json());
             await reply.body.dump();
             if (succeeded || (route.missing && reply.statusCode === 404)) return null;
-            throw new Error(`${route.method} ${route.path} answered ${reply.statusCode}`);
+            const error = new Error(`${route.method} ${route.path} answered ${reply.statusCode}`);
+            throw Object.assign(error, { retryAfterMs: waitAskedBy(reply.headers) });
         } finally {
             clearTimeout(timer);
         }

@@ -39,7 +39,10 @@ export const banks = z.object({ banks: z.array(z.object({ code: name, name })) }
 export const accountName = z.object({ accountName: name });
 export const address = z.object({ address: name, memo: text.nullish() });
 export const virtualAccount = z.object({ accountNumber: name, bankName: name });
-export const customer = z.object({ name });
+export const customer = z.object({
+    name,
+    postpaid: z.boolean().optional().catch(undefined).describe('A postpaid meter gets no token'),
+});
 export const networks = z.object({ pairs: z.array(z.object({ assetCode: name, network: name })) });
 export const float = z.object({ balanceKobo: whole });
 

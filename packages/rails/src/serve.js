@@ -9,9 +9,10 @@ const pathParts = z.record(pathPart);
 
 /** A handler's refusal, with the HTTP status to answer. To the API it is "no clear answer". */
 export class ConnectorError extends Error {
-    constructor(status, message) {
+    constructor(status, message, { retryAfterSeconds } = {}) {
         super(message);
         this.status = status;
+        this.retryAfterSeconds = retryAfterSeconds;
     }
 }
 
@@ -69,6 +70,7 @@ function guarded(handlers, name, log) {
 function replyWithError(error, _req, res, _next) {
     const message =
         error instanceof ConnectorError ? error.message : 'That request could not be read.';
+    if (error.retryAfterSeconds) res.set('Retry-After', String(error.retryAfterSeconds));
     res.status(error.status ?? 500).json({ message });
 }
 

@@ -2,9 +2,13 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, linkSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+const fileIn = (dataDir) => join(dataDir, 'secrets.json');
+
+export const hasSandboxSecrets = (dataDir) => existsSync(fileIn(dataDir));
+
 /** The sandbox's secrets, as settings. They are made once and kept in `dataDir`. */
 export function sandboxSecrets(dataDir) {
-    const file = join(dataDir, 'secrets.json');
+    const file = fileIn(dataDir);
     if (!existsSync(file)) {
         const secrets = {
             JWT_SECRET: randomBytes(32).toString('hex'),

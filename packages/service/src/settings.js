@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
-import { sandboxSecrets } from './sandboxSecrets.js';
+import { hasSandboxSecrets, sandboxSecrets } from './sandboxSecrets.js';
 import { SetupError } from './setupError.js';
 
 const DEFAULT_DATA_DIR = '.data';
@@ -30,6 +30,13 @@ export const databaseUrl = address(/^postgres(ql)?:/, 'postgres://user:password@
 export const httpUrl = address(/^https?:/, 'https://example.com');
 export const port = wholeNumber(0, 65_535);
 
+function isWebhookSecret(secret) {
+    return z
+        .string()
+        .base64()
+        .safeParse(secret.match(/^whsec_(.+)$/)?.[1]).success;
+}
+
 /** The settings that mean the same to every server. */
 export const commonSettings = z.object({
     MODE: oneOf('live', 'sandbox').default('live'),
@@ -42,7 +49,10 @@ export const commonSettings = z.object({
     RAILS_TOKEN: z.string(REQUIRED),
     RAILS_WEBHOOK_SECRET: z
         .string(REQUIRED)
-        .regex(/^whsec_[A-Za-z0-9+/]+={0,2}$/, 'must be whsec_ followed by base64'),
+        .refine(
+            isWebhookSecret,
+            'must be whsec_ followed by base64, as from: openssl rand -base64 24',
+        ),
     LOG_LEVEL: oneOf('debug', 'info', 'warn', 'error', 'silent').default('info'),
 });
 
@@ -56,6 +66,17 @@ export function parseEnvironment(env, { live, sandbox }) {
     if (data) return data;
     const problems = new Set(error.issues.map(({ path, message }) => `${path[0]} ${message}`));
     throw new SetupError(`${[...problems].join('; ')}.`);
+}
+
+/** The environment of an operator's task, which must never make a sandbox where none has run. */
+export function taskEnvironment(env) {
+    const MODE = env.MODE || (env.DATABASE_URL ? 'live' : 'sandbox');
+    const dataDir = resolve(env.DATA_DIR || DEFAULT_DATA_DIR);
+    if (MODE === 'sandbox' && !env.DATABASE_URL && !hasSandboxSecrets(dataDir))
+        throw new SetupError(
+            `DATABASE_URL is not set, and no sandbox has run in ${dataDir}. Give this task the server's settings.`,
+        );
+    return { ...env, MODE };
 }
 
 /** PIN_PEPPER becomes `pinPepper`. */

@@ -1,4 +1,4 @@
-import { Decimal, plain, toNairaText } from './amounts.js';
+import { Decimal, NAIRA, plain, toNairaText } from './amounts.js';
 
 // Formatted from strings: Hermes's Intl.NumberFormat cannot take an exact large number.
 function grouped(decimal) {
@@ -20,6 +20,11 @@ export function formatRate(rateNgn) {
 /** '1,250.75 USDT', with every digit that the amount has. */
 export function formatCrypto(amount, assetCode) {
     return `${grouped(plain(amount))} ${assetCode}`;
+}
+
+/** An amount of any currency of the ledger, which counts naira in kobo. */
+export function formatMoney(amount, currency) {
+    return currency === NAIRA ? formatNaira(Number(amount)) : formatCrypto(amount, currency);
 }
 
 export function maskAccountNumber(accountNumber) {

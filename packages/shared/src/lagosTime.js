@@ -21,6 +21,11 @@ export function lagosDayEnd(time) {
     return new Date(lagosDayStart(time).getTime() + DAY_MS);
 }
 
+/** A time to wait for, rounded up so that it has really come when a clock shows it. */
+export function nextMinute(time) {
+    return new Date(Math.ceil(new Date(time) / 60_000) * 60_000);
+}
+
 /** '6 Jan 2027', from a moment or from a 'YYYY-MM-DD' date. */
 export function formatLagosDate(time) {
     const [year, month, day] = lagosDate(time).split('-');

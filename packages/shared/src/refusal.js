@@ -11,3 +11,26 @@ export class Refusal extends Error {
 export function invalidField(name, message) {
     return new Refusal('INVALID_INPUT', message, { fields: { [name]: message } });
 }
+
+export function notFound(what) {
+    return new Refusal('NOT_FOUND', `We could not find that ${what}.`);
+}
+
+/** `value`, or a NOT_FOUND refusal when there is none. */
+export function found(value, what) {
+    if (!value) throw notFound(what);
+    return value;
+}
+
+export function signedOut() {
+    return new Refusal('UNAUTHENTICATED', 'Please sign in again.');
+}
+
+/** What a zod schema makes of `input`, or an INVALID_INPUT refusal that names each field at fault. */
+export function parseInput(schema, input) {
+    const { data, error } = schema.safeParse(input ?? {});
+    if (!error) return data;
+    const fields = {};
+    for (const { path, message } of error.issues) fields[path[0] ?? 'body'] ??= message;
+    throw new Refusal('INVALID_INPUT', Object.values(fields)[0], { fields });
+}

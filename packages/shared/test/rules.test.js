@@ -20,8 +20,13 @@ test('the day turns at midnight in Lagos', () => {
     assert.equal(formatLagosDate('2027-01-31'), '31 Jan 2027');
 });
 
-test('limits allow the exact amount, and bills pass the daily one', () => {
-    const limits = { perTxKobo: 20_000_000, dailyKobo: 50_000_000, usedTodayKobo: 35_000_000 };
+test('limits allow the exact amount, and bills have a daily total of their own', () => {
+    const limits = {
+        perTxKobo: 20_000_000,
+        dailyKobo: 50_000_000,
+        usedTodayKobo: 35_000_000,
+        billsTodayKobo: 0,
+    };
     assert.equal(limitRefusal('sell', 15_000_000, limits), null);
     assert.equal(limitRefusal('sell', 15_000_001, limits).code, 'OVER_DAILY_LIMIT');
     assert.equal(limitRefusal('bill', 20_000_000, limits), null);

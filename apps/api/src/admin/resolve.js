@@ -1,13 +1,47 @@
 import { SetupError } from '@crypto-naira/service/setupError';
-import { audited } from '../features/console/auditLog.js';
-import { complete, reverse } from '../money/endings.js';
-import { lockUser } from '../money/holds.js';
-import { findTransaction, isPaidByRails } from '../money/records.js';
-import { railOf } from '../money/settle.js';
+import { audited } from '../db/auditLog.js';
+import { record } from '../db/changes.js';
+import { lockUser } from '../db/userLocks.js';
+import { reversalOf } from '../ledger/queries.js';
+import { completion, reversal, withExtras } from '../money/endings.js';
+import { askRails, railOf } from '../money/kinds.js';
+import { STUCK_AFTER_MS } from '../money/settlementQueue.js';
+import { findTransaction, saveTransaction } from '../money/transactions.js';
+
+const NEEDS_TWO = 'Failing it now takes two people: propose it in the console, under Adjustments.';
+
+/** Why a refund might also be paid, or nothing if it cannot be. */
+function doubtAboutFailing({ transaction, job, said, at }) {
+    const { reference, sentAt } = transaction;
+    if (said?.status === 'paid') return `The rails say that ${reference} is paid.`;
+    if (['failed', 'returned'].includes(said?.status) || (job?.unsent && !said)) return;
+    if (said) return `The rails say that ${reference} is still pending. ${NEEDS_TWO}`;
+    if (said === undefined)
+        return `The rails are not answering, and may have paid ${reference}. ${NEEDS_TWO}`;
+    if (sentAt || !job) return `The rails once acknowledged ${reference}. ${NEEDS_TWO}`;
+    if (at - job.lastSendAt < STUCK_AFTER_MS)
+        return `${reference} was last sent under 10 minutes ago, and may yet arrive.`;
+}
+
+function doubtAboutPaying({ transaction, said }) {
+    return (
+        ['failed', 'returned'].includes(said?.status) &&
+        `The rails say that ${transaction.reference} is ${said.status}.`
+    );
+}
 
 const ENDINGS = {
-    paid: { end: complete, from: ['pending'], contradictedBy: ['failed', 'returned'] },
-    failed: { end: reverse, from: ['pending', 'completed'], contradictedBy: ['paid'] },
+    paid: {
+        from: ['pending'],
+        doubt: doubtAboutPaying,
+        end: (_trx, ...payment) => completion(...payment),
+    },
+    failed: {
+        from: ['pending', 'completed'],
+        doubt: doubtAboutFailing,
+        end: async (trx, rail, transaction, at) =>
+            reversal(rail, transaction, at, { entries: await reversalOf(trx, transaction.id) }),
+    },
 };
 
 /** Takes the job away from the workers, unless one of them may be sending the payment right now. */
@@ -22,34 +56,33 @@ async function takeJob(trx, { id, reference }, now) {
             `The rails are being asked about ${reference} right now. Try again in 30 seconds.`,
         );
     }
+    return job;
 }
 
 /** Ends a payout, transfer or bill that the rails cannot settle, through the ledger. */
-export async function resolve(ctx, actor, { reference, outcome, reason, sessionId, token }) {
-    const { end, from, contradictedBy } = ENDINGS[outcome];
-    const transaction = await findTransaction(ctx.db, { reference });
-    if (!transaction || !isPaidByRails(transaction)) {
-        throw new SetupError(`No payout, transfer or bill has the reference ${reference}.`);
-    }
-    if (!from.includes(transaction.status))
-        throw new SetupError(`${reference} is already ${transaction.status}.`);
-    const known = await railOf(ctx.rails, transaction)
-        .find(reference)
-        .catch(() => null);
-    if (contradictedBy.includes(known?.status))
-        throw new SetupError(`The rails say that ${reference} is ${known.status}.`);
+export async function resolve(ctx, actor, { reference, outcome, reason, ...extras }) {
+    const { from, doubt, end } = ENDINGS[outcome];
+    const seen = await findTransaction(ctx.db, { reference });
+    const rail = railOf(ctx, seen);
+    if (!rail) throw new SetupError(`No payout, transfer or bill has the reference ${reference}.`);
+    // Null if they do not know it, and undefined if they do not answer.
+    const said = await askRails(ctx, seen).catch(() => undefined);
 
     await audited(ctx, actor, async (trx, at) => {
-        await lockUser(trx, transaction.userId);
-        if (!(await end(ctx, trx, transaction, { status: outcome, sessionId, token }))) {
-            throw new SetupError(`${reference} has just been settled. Look at it again.`);
-        }
-        await takeJob(trx, transaction, at);
-        return {
-            action: `resolved ${reference} as ${outcome}`,
-            userId: transaction.userId,
-            detail: reason,
-        };
+        const { id: userId } = await lockUser(trx, seen.userId);
+        const transaction = await findTransaction(trx, { reference });
+        if (!from.includes(transaction.status))
+            throw new SetupError(`${reference} is already ${transaction.status}.`);
+        const job = await takeJob(trx, transaction, at);
+        const problem = doubt({ transaction, job, said, at });
+        if (problem) throw new SetupError(problem);
+        const { ended, changes } = await end(
+            trx,
+            rail,
+            withExtras(transaction, at, { ...said, ...extras }),
+            at,
+        );
+        await record(trx, at, saveTransaction(ended), changes);
+        return { action: `resolved ${reference} as ${outcome}`, userId, detail: reason };
     });
-    ctx.signals.send(transaction.id);
 }

@@ -8,7 +8,7 @@ export async function runAdminTask(settings, name, input) {
     const task = { name, input, actor: `operator ${userInfo().username}` };
     const relayed = await relayTask(settings, settings.jwtSecret, task);
     if (relayed) return relayed;
-    const ctx = await openContext(settings);
+    const ctx = await openContext(settings, { mustExist: true });
     try {
         return await runTask(ctx, task);
     } finally {

@@ -1,20 +1,36 @@
 import { randomToken } from '@crypto-naira/service/secrets';
 import { SetupError } from '@crypto-naira/service/setupError';
+import { audited } from '../db/auditLog.js';
+import { reconcile } from '../features/books/reconcile.js';
 import { setTier } from '../features/console/actions.js';
 import { removeAgent, saveAgent } from '../features/console/agents.js';
-import { audited } from '../features/console/auditLog.js';
 import { findUserByAnyName } from '../features/console/queries.js';
-import { setTradingPaused } from '../features/prices/market.js';
-import { reconcile } from './reconcile.js';
+import { setPauses } from '../money/pauses.js';
 import { resolve } from './resolve.js';
 
-function trading(paused, verb) {
+function pausing(action, pauses, line) {
     return async (ctx, actor) => {
         await audited(ctx, actor, async (trx) => {
-            await setTradingPaused(trx, paused);
-            return { action: `${verb} trading` };
+            await setPauses(trx, pauses);
+            return { action };
         });
-        return { lines: [`Trading is ${verb}.`] };
+        return { lines: [line] };
+    };
+}
+
+function switchingAsset(enabled, verb) {
+    return async (ctx, actor, { code }) => {
+        await audited(ctx, actor, async (trx) => {
+            const asset = await trx
+                .updateTable('assets')
+                .set({ enabled })
+                .where('code', '=', code)
+                .returning('code')
+                .executeTakeFirst();
+            if (!asset) throw new SetupError(`There is no asset ${code}.`);
+            return { action: `${verb} an asset`, detail: code };
+        });
+        return { lines: [`${code} is ${verb}.`] };
     };
 }
 
@@ -62,8 +78,16 @@ const TASKS = {
             ],
         };
     },
-    'pause-trading': trading(true, 'paused'),
-    'resume-trading': trading(false, 'resumed'),
+    'pause-trading': pausing('paused trading', { tradingPaused: true }, 'Trading is paused.'),
+    'resume-trading': pausing('resumed trading', { tradingPaused: false }, 'Trading is resumed.'),
+    'pause-payouts': pausing('paused payouts', { payoutsPaused: true }, 'Payouts are paused.'),
+    'resume-payouts': pausing(
+        'resumed payouts',
+        { payoutsPaused: false, transfersPaused: false },
+        'Payouts are resumed.',
+    ),
+    'disable-asset': switchingAsset(false, 'disabled'),
+    'enable-asset': switchingAsset(true, 'enabled'),
 };
 
 export function runTask(ctx, { name, actor, input }) {

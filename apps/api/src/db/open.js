@@ -14,7 +14,7 @@ async function checkIdentity(db, { mode, pinPepper }) {
     }
 }
 
-export function openWalletDatabase(settings, log) {
+export function openWalletDatabase(settings, { log, mustExist }) {
     const check = (db) => checkIdentity(db, settings);
-    return openDatabase(settings, { migrations: MIGRATIONS, check }, log);
+    return openDatabase(settings, { migrations: MIGRATIONS, check, mustExist }, log);
 }

@@ -1,7 +1,7 @@
 import { DAY, HOUR, SECOND, plus } from '@crypto-naira/service/time';
 import { lagosDate } from '@crypto-naira/shared/lagosTime';
 import { Refusal } from '@crypto-naira/shared/refusal';
-import { spendTry } from '../features/auth/throttle.js';
+import { spendTry } from '../db/throttles.js';
 import { wordMessage } from '../features/notifications/messageText.js';
 import {
     claimMessages,

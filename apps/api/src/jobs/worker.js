@@ -1,61 +1,35 @@
-import { repeat } from '@crypto-naira/service/repeat';
-import { HOUR, SECOND } from '@crypto-naira/service/time';
+import { HOUR, MINUTE, SECOND } from '@crypto-naira/service/time';
 import { SWEEP_DUE } from '../features/incoming/reports.js';
-import { sweepStatement } from '../features/incoming/sweep.js';
-import { settle } from '../money/settle.js';
-import { SETTLEMENT_DUE, claimDue } from '../money/settlementQueue.js';
+import { isBehindOnPayments, sweepStatement } from '../features/incoming/sweep.js';
 import { cleanUp } from './housekeeping.js';
 import { sendQueuedMessages } from './messages.js';
-
-/** Room for many calls to hang on one slow bank while the others go on. */
-const MAX_IN_FLIGHT = 512;
-const BATCH_SIZE = 64;
-
-function startSettling(ctx) {
-    const inFlight = new Set();
-    let full = false;
-
-    const loop = repeat('settling', SECOND / 2, ctx.log, async () => {
-        full = inFlight.size + BATCH_SIZE > MAX_IN_FLIGHT;
-        if (full) return;
-        const jobs = await claimDue(ctx.db, ctx.now(), BATCH_SIZE);
-        for (const job of jobs) {
-            const running = settle(ctx, job)
-                // The job's lease runs out, and it is claimed again.
-                .catch((err) => ctx.log.error({ err, reference: job.reference }, 'a check failed'))
-                .finally(() => {
-                    inFlight.delete(running);
-                    if (full) loop.wake();
-                });
-            inFlight.add(running);
-        }
-        if (jobs.length === BATCH_SIZE) loop.wake();
-    });
-    ctx.signals.on(SETTLEMENT_DUE, loop.wake);
-
-    return {
-        async stop() {
-            await loop.stop();
-            await Promise.all(inFlight);
-        },
-    };
-}
+import { startSettling } from './settling.js';
 
 /** Each connector has a loop of its own, so one that is down delays no other. */
 function startSweeping(ctx, statement) {
-    const loop = repeat('reading a statement', 30 * SECOND, ctx.log, () =>
+    const name = `reading the statement of ${statement.parts.join(', ')}`;
+    const loop = ctx.loops.start(name, { everyMs: 30 * SECOND, stallMs: HOUR }, () =>
         sweepStatement(ctx, statement),
     );
     ctx.signals.on(SWEEP_DUE, loop.wake);
     return loop;
 }
 
+/** The database may be an old backup, which only a statement can show. */
+async function sweepIfBehind(ctx, statement) {
+    const mustWait = await isBehindOnPayments(ctx, statement).catch(() => true);
+    const { firstRun } = startSweeping(ctx, statement);
+    if (mustWait) await firstRun;
+}
+
+/** Starts the worker's loops. Once `ctx.loops` have stopped, `finish()` waits for its calls to the rails. */
 export function startWorker(ctx) {
-    const loops = [
-        startSettling(ctx),
-        ...ctx.rails.statements.map((statement) => startSweeping(ctx, statement)),
-        repeat('sending messages', SECOND, ctx.log, () => sendQueuedMessages(ctx)),
-        repeat('cleaning up', HOUR, ctx.log, () => cleanUp(ctx)),
-    ];
-    return { stop: () => Promise.all(loops.map((loop) => loop.stop())) };
+    ctx.loops.start('sending messages', { everyMs: SECOND, stallMs: 10 * MINUTE }, () =>
+        sendQueuedMessages(ctx),
+    );
+    ctx.loops.start('cleaning up', { everyMs: HOUR, stallMs: HOUR }, () => cleanUp(ctx));
+    return startSettling(
+        ctx,
+        Promise.all(ctx.rails.statements.map((statement) => sweepIfBehind(ctx, statement))),
+    );
 }

@@ -1,4 +1,5 @@
 import { Decimal, NAIRA } from '@crypto-naira/shared/amounts';
+import { defineWrite } from '../db/changes.js';
 
 // A posting is one step of one transaction. Its entries sum to zero in each currency.
 
@@ -17,6 +18,9 @@ export const HOUSE = {
     betweenUsers: { account: 'between_users' },
 };
 
+/** Where a currency is really kept. */
+export const outsideOf = (currency) => (currency === NAIRA ? HOUSE.bank : HOUSE.custody);
+
 export function walletOf(userId) {
     return { account: 'user', userId };
 }
@@ -25,22 +29,41 @@ export function move(from, to, amount, currency = NAIRA) {
     return { from, to, amount, currency };
 }
 
-/** Nets `moves` into one entry for each account and currency. */
+/** One entry for each account, user and currency among `entries` that does not come to zero. */
+export function netted(entries) {
+    const totals = new Map();
+    for (const entry of entries) {
+        const key = `${entry.account} ${entry.userId} ${entry.currency}`;
+        const earlier = totals.get(key);
+        const amount = earlier
+            ? Decimal(earlier.amount).plus(entry.amount).toFixed()
+            : entry.amount;
+        totals.set(key, { ...entry, amount });
+    }
+    return [...totals.values()].filter(({ amount }) => Number(amount) !== 0);
+}
+
+/** The entries that make `moves`, as one step of a transaction. */
 export function posting(transactionId, step, moves) {
-    const entries = new Map();
-    function add({ account, userId }, currency, amount) {
-        const key = `${account} ${currency}`;
-        const earlier = entries.get(key);
-        const total = earlier ? amount.plus(earlier.amount) : amount;
-        entries.set(key, { account, userId, currency, amount: total.toFixed() });
-    }
-    for (const { from, to, amount, currency } of moves) {
-        add(from, currency, Decimal(amount).neg());
-        add(to, currency, Decimal(amount));
-    }
-    return {
-        transactionId,
-        step,
-        entries: [...entries.values()].filter(({ amount }) => amount !== '0'),
-    };
+    return netted(
+        moves.flatMap(({ from, to, amount, currency }) => {
+            const entry = ({ account, userId }, signed) => ({
+                transactionId,
+                step,
+                account,
+                userId,
+                currency,
+                amount: signed.toFixed(),
+            });
+            const exact = Decimal(amount);
+            return [entry(from, exact.neg()), entry(to, exact)];
+        }),
+    );
+}
+
+const addEntry = defineWrite({ statement: ({ json, at }) => `select ledger_post(${json}, ${at})` });
+
+/** The changes that put a posting's entries in the ledger. */
+export function post(entries) {
+    return entries.map(addEntry);
 }

@@ -1,10 +1,18 @@
-import { NAIRA, plain } from '@crypto-naira/shared/amounts';
+import { NAIRA } from '@crypto-naira/shared/amounts';
 import { sql } from 'kysely';
 
-/** A user's balances by currency, as decimal strings. Naira is in kobo. */
+/** Reads a user's `balances` by currency, as decimal strings. Naira is in kobo. */
+export function balancesQuery(db, userId) {
+    return db
+        .selectFrom('balances')
+        .select(
+            sql`coalesce(json_object_agg(currency, trim_scale(amount)::text), '{}')`.as('balances'),
+        )
+        .where('userId', '=', userId);
+}
+
 export async function balancesOf(db, userId) {
-    const rows = await db.selectFrom('balances').selectAll().where('userId', '=', userId).execute();
-    return Object.fromEntries(rows.map(({ currency, amount }) => [currency, plain(amount)]));
+    return (await balancesQuery(db, userId).executeTakeFirst()).balances;
 }
 
 export function nairaKoboOf(balances) {
@@ -20,5 +28,5 @@ export async function reversalOf(db, transactionId) {
         .groupBy(['account', 'currency', 'userId'])
         .having(sql`sum(amount) <> 0`)
         .execute();
-    return { transactionId, step: 'reverse', entries };
+    return entries.map((entry) => ({ ...entry, transactionId, step: 'reverse' }));
 }

@@ -1,91 +1,30 @@
-import { formatNaira } from '@crypto-naira/shared/format';
-import { recordChanges } from '../db/changes.js';
-import { HOUSE, move, posting } from '../ledger/postings.js';
-import { reversalOf } from '../ledger/queries.js';
-import { flagForSupport, freezeUser, lockUser } from './holds.js';
-import { lateTokenNotice, paidNotice, reversedNotice } from './notices.js';
-import { advance, findTransaction, railsAmountKobo } from './records.js';
+import { notify } from '../db/notify.js';
+import { HOUSE, move, post, posting } from '../ledger/postings.js';
+import { advanced, netKobo } from './transactions.js';
 
-// What an answer from the rails can do to a transaction. Each runs inside a database transaction
-// and returns false if the status is no longer the one in `transaction`.
+// The ways that a payment on a rail ends. Each gives the `ended` row, which its caller saves, and
+// the `changes` that go with it.
 
-function extrasOf({ sessionId, token }) {
-    return { sessionId: sessionId || undefined, details: token ? { token } : {} };
+export function completion(rail, transaction, at) {
+    const ended = advanced(transaction, at, ['completed']);
+    const paid = posting(ended.id, 'paid', [move(HOUSE.inTransit, HOUSE.bank, netKobo(ended))]);
+    return { ended, changes: [post(paid), notify(rail.notices.paid(ended))] };
 }
 
-export async function complete(ctx, trx, transaction, outcome) {
-    const at = ctx.now();
-    const fields = { ...extrasOf(outcome), sentAt: transaction.sentAt };
-    const paid = await advance(trx, at, transaction, ['completed'], fields);
-    if (!paid) return false;
-    await recordChanges(trx, {
-        at,
-        postings: [
-            posting(paid.id, 'paid', [move(HOUSE.inTransit, HOUSE.bank, railsAmountKobo(paid))]),
-        ],
-        notifications: [paidNotice(paid)],
-    });
-    return true;
-}
-
-function defaultReason(transaction, outcome) {
-    if (transaction.type === 'bill') return 'The provider could not complete the payment.';
-    return outcome.status === 'returned'
-        ? 'The bank returned the money.'
-        : 'The bank could not complete the transfer.';
-}
-
-export async function reverse(ctx, trx, transaction, outcome) {
-    await lockUser(trx, transaction.userId);
-    const at = ctx.now();
+/** `entries` are those of reversalOf. */
+export function reversal(rail, transaction, at, { entries, ...fields }) {
     const statuses = transaction.status === 'pending' ? ['failed', 'reversed'] : ['reversed'];
-    const reversed = await advance(trx, at, transaction, statuses, {
-        sentAt: transaction.sentAt,
-        failureReason: outcome.reason || defaultReason(transaction, outcome),
+    const ended = advanced(transaction, at, statuses, {
+        failureReason: rail.reasons.failed,
+        ...fields,
     });
-    if (!reversed) return false;
-    const postings = [await reversalOf(trx, reversed.id)];
-    await recordChanges(trx, { at, postings, notifications: [reversedNotice(reversed)] });
-    return true;
+    return { ended, changes: [post(entries), notify(rail.notices.reversed(ended))] };
 }
 
-/** A power token or a session id can arrive after the payment itself. */
-export async function keepExtras(ctx, trx, transaction, outcome) {
-    const isNew =
-        (outcome.token && !transaction.details.token) ||
-        (outcome.sessionId && !transaction.sessionId);
-    if (!isNew) return true;
-    // Two checks can bring the same token at once, and only the first announces it.
-    await lockUser(trx, transaction.userId);
-    const { details } = await findTransaction(trx, { id: transaction.id });
-    const at = ctx.now();
-    const kept = await advance(trx, at, transaction, [], extrasOf(outcome));
-    if (kept?.details.token && !details.token) {
-        await recordChanges(trx, { at, notifications: [lateTokenNotice(kept)] });
-    }
-    return Boolean(kept);
-}
-
-function flagContradiction(ctx, trx, transaction, says) {
-    const { id, reference, status, userId } = transaction;
-    const amount = formatNaira(railsAmountKobo(transaction));
-    return flagForSupport(trx, ctx.now(), {
-        key: `${reference} ${status} ${says}`,
-        kind: 'contradiction',
-        summary: `${reference} (${amount}) is ${status} here, and the rails now say ${says}.`,
-        userId,
-        transactionId: id,
+/** The row with the session id and the token that the rails, or an operator, gave for it. */
+export function withExtras(transaction, at, { sessionId, token }) {
+    return advanced(transaction, at, [], {
+        sessionId: sessionId || transaction.sessionId,
+        details: { token: transaction.details.token ?? (token || undefined) },
     });
-}
-
-export async function flagFailedAfterPaid(ctx, trx, transaction) {
-    await flagContradiction(ctx, trx, transaction, 'failed');
-    return true;
-}
-
-export async function flagPaidAfterReversal(ctx, trx, transaction) {
-    if (await flagContradiction(ctx, trx, transaction, 'paid')) {
-        await freezeUser(trx, ctx.now(), transaction);
-    }
-    return true;
 }

@@ -1,20 +1,24 @@
 import { isSameSecret, keyedDigest, randomToken } from '@crypto-naira/service/secrets';
 import { MINUTE, plus } from '@crypto-naira/service/time';
-import { formatLagosTime } from '@crypto-naira/shared/lagosTime';
+import { pinLockedRefusal } from '@crypto-naira/shared/holds';
 import { Refusal } from '@crypto-naira/shared/refusal';
+import { defineWrite } from '../db/changes.js';
+import { notify } from '../db/notify.js';
 import { pinLockedNotice } from './securityNotices.js';
 
 const MAX_TRIES = 5;
 const LOCK_MS = 30 * MINUTE;
 
+const countTries = defineWrite({
+    columns: { userId: 'uuid', pinFailedCount: 'integer', pinLockedUntil: 'timestamptz' },
+    statement: ({ given }) => `
+        update users set pin_failed_count = "pinFailedCount", pin_locked_until = "pinLockedUntil"
+        from ${given} where id = "userId"`,
+});
+
 // A slow hash would not protect 10,000 possible values. The pepper and the lock do.
 export function hashPin(pepper, pin, salt = randomToken(16)) {
     return `${salt}.${keyedDigest(pepper, `${salt}.${pin}`)}`;
-}
-
-function locked(lockedUntil) {
-    const message = `Too many wrong PINs. Try again after ${formatLagosTime(lockedUntil)}, Lagos time.`;
-    return new Refusal('PIN_LOCKED', message, { lockedUntil });
 }
 
 /**
@@ -23,28 +27,28 @@ function locked(lockedUntil) {
  */
 export function checkPin(user, pin, pepper, now) {
     if (!user.pinHash) return { refusal: new Refusal('PIN_NOT_SET', 'Set your PIN first.') };
-    const lockedUntil = user.pinLockedUntil && new Date(user.pinLockedUntil);
-    if (lockedUntil > now) return { refusal: locked(lockedUntil) };
+    const lockedUntil = user.pinLockedUntil;
+    if (lockedUntil > now) return { refusal: pinLockedRefusal(lockedUntil) };
 
     const userId = user.id;
     if (isSameSecret(hashPin(pepper, pin, user.pinHash.split('.')[0]), user.pinHash)) {
-        return user.pinFailedCount > 0 ? { changes: { pin: { userId, pinFailedCount: 0 } } } : {};
+        return { changes: user.pinFailedCount > 0 && countTries({ userId, pinFailedCount: 0 }) };
     }
     const pinFailedCount = (lockedUntil ? 0 : user.pinFailedCount) + 1;
     const triesLeft = MAX_TRIES - pinFailedCount;
     if (triesLeft === 0) {
         const pinLockedUntil = plus(now, LOCK_MS);
         return {
-            refusal: locked(pinLockedUntil),
-            changes: {
-                pin: { userId, pinFailedCount, pinLockedUntil },
-                notifications: [pinLockedNotice(userId, pinLockedUntil)],
-            },
+            refusal: pinLockedRefusal(pinLockedUntil),
+            changes: [
+                countTries({ userId, pinFailedCount, pinLockedUntil }),
+                notify(pinLockedNotice(userId, pinLockedUntil)),
+            ],
         };
     }
     const message = `Wrong PIN. ${triesLeft} ${triesLeft === 1 ? 'try' : 'tries'} left.`;
     return {
         refusal: new Refusal('WRONG_PIN', message, { triesLeft }),
-        changes: { pin: { userId, pinFailedCount } },
+        changes: countTries({ userId, pinFailedCount }),
     };
 }

@@ -1,4 +1,4 @@
-import { formatLagosDateTime, formatLagosTime } from '@crypto-naira/shared/lagosTime';
+import { formatLagosDateTime, formatLagosTime, nextMinute } from '@crypto-naira/shared/lagosTime';
 
 function securityNotice(userId, title, when) {
     const body = `${title} ${when}, Lagos time. If this was not you, contact support at once.`;
@@ -6,7 +6,7 @@ function securityNotice(userId, title, when) {
 }
 
 export function pinLockedNotice(userId, lockedUntil) {
-    const when = `after too many wrong tries, until ${formatLagosTime(lockedUntil)}`;
+    const when = `after too many wrong tries, until ${formatLagosTime(nextMinute(lockedUntil))}`;
     return securityNotice(userId, 'Your PIN is locked', when);
 }
 

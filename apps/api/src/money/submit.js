@@ -1,74 +1,49 @@
 import { digest } from '@crypto-naira/service/secrets';
-import { NAIRA, isMoreThan } from '@crypto-naira/shared/amounts';
-import { formatCrypto, formatNaira } from '@crypto-naira/shared/format';
+import { frozenRefusal } from '@crypto-naira/shared/holds';
 import { lagosDayStart } from '@crypto-naira/shared/lagosTime';
-import { DAILY_LIMIT_TYPES, limitRefusal } from '@crypto-naira/shared/limits';
-import { Refusal } from '@crypto-naira/shared/refusal';
-import { changesStatement } from '../db/changes.js';
-import { readThenWrite } from '../db/readThenWrite.js';
-import { signedOut } from '../refusals.js';
+import { Refusal, signedOut } from '@crypto-naira/shared/refusal';
+import { composeReading } from '../db/readings.js';
+import { standingSignIn } from '../db/standingSignIn.js';
+import { post } from '../ledger/postings.js';
+import { balancesQuery } from '../ledger/queries.js';
+import { limitsQuery } from './limits.js';
+import { pausesQuery } from './pauses.js';
 import { checkPin } from './pin.js';
-import { findTransaction, newTransaction, transactionView } from './records.js';
-import { SETTLEMENT_DUE } from './settlementQueue.js';
+import { checkBalances, checkLimits, reserveFloat } from './planChecks.js';
+import { queuePayment } from './settlementQueue.js';
+import { addTransaction, findTransaction, newTransaction } from './transactions.js';
 
-/*
- * The one way that a user moves money. An action supplies only what is its own:
- *
- *   type      the transaction's type
- *   prepare   optional; (ctx, userId, input) => facts to look up first, outside the database
- *             transaction. A `facts.otherUser` is locked together with the user.
- *   plan      ({input, facts, user, quote, bankAccount, request, now, create}) => the changes to
- *             record, or throws a Refusal. `create(fields)` makes the user's own transaction,
- *             which comes first in `transactions`.
- *   explain   optional; (ctx, userId, refusal) => a fuller refusal, made after the commit
- */
+// The one way that a user moves money. It knows the user, their key, PIN, limits and balances. All
+// else is the kind's: see kinds.js.
 
-function lockAndRead(auth, key, input, facts, now) {
-    return {
-        name: 'open',
-        text: 'select open_action($1, $2, $3, $4, $5, $6, $7, $8, $9) as state',
-        values: [
-            auth.userId,
-            auth.sessionId,
-            facts.otherUser?.id ?? null,
-            key,
-            input.quoteId ?? null,
-            input.bankAccountId ?? null,
-            input.requestId ?? null,
-            DAILY_LIMIT_TYPES,
-            lagosDayStart(now).toISOString(),
-        ],
-    };
+function originalQuery(db, userId, key) {
+    return db
+        .selectFrom('transactions')
+        .select('id')
+        .where('userId', '=', userId)
+        .where('idempotencyKey', '=', key);
 }
 
-function balanceRefusal({ entries }, balances) {
-    const debit = entries.find(({ userId, amount }) => userId && amount.startsWith('-'));
-    const balance = balances[debit.currency] ?? '0';
-    if (!isMoreThan(debit.amount.slice(1), balance)) return null;
-    const held =
-        debit.currency === NAIRA
-            ? formatNaira(Number(balance))
-            : formatCrypto(balance, debit.currency);
-    return new Refusal('INSUFFICIENT_BALANCE', `That is more than your balance of ${held}.`);
-}
+const PAYER_READS = {
+    signIn: (db, given) => standingSignIn(db, given('signInId')),
+    user: (db, given) =>
+        db
+            .selectFrom('users')
+            .select(['id', 'fullName', 'username', 'frozen'])
+            .select(['pinHash', 'pinFailedCount', 'pinLockedUntil'])
+            .where('id', '=', given('userId')),
+    original: (db, given) => originalQuery(db, given('userId'), given('key', 'text')),
+    limits: (db, given) => limitsQuery(db, given('userId'), given('dayStart', 'timestamptz')),
+    wallet: (db, given) => balancesQuery(db, given('userId')),
+    pauses: pausesQuery,
+};
 
-/** Runs the checks that follow the PIN, in their fixed order. Returns `{changes}` or `{refusal}`. */
-function planAction(action, situation) {
-    const { user, facts, limits, balances } = situation;
-    if (user.frozen) {
-        const message = 'Payments from your account are on hold. Please message support.';
-        return { refusal: new Refusal('ACCOUNT_FROZEN', message) };
-    }
-    if (facts.refusal) return { refusal: facts.refusal };
-    try {
-        const changes = action.plan(situation);
-        const refusal =
-            limitRefusal(action.type, changes.transactions[0].nairaKobo, limits) ??
-            balanceRefusal(changes.postings[0], balances);
-        return refusal ? { refusal } : { changes };
-    } catch (error) {
-        return asRefusal(error);
-    }
+const readings = new Map();
+
+function readingOf(db, kind) {
+    if (!readings.has(kind))
+        readings.set(kind, composeReading(db, kind.name, { ...PAYER_READS, ...kind.reads }));
+    return readings.get(kind);
 }
 
 function asRefusal(error) {
@@ -76,42 +51,76 @@ function asRefusal(error) {
     throw error;
 }
 
-async function replay(db, original, fingerprint) {
-    const transaction = transactionView(await findTransaction(db, { id: original.id }));
-    if (original.fingerprint === fingerprint) return transaction;
-    const message = 'An earlier payment already went through. Check it before you send another.';
-    throw new Refusal('KEY_REUSED', message, { transaction });
+/** A refusal from here waits its turn behind the PIN. A repeat needs no facts, so it waits for none. */
+async function factsFor(ctx, kind, { userId, key, input }) {
+    if (!kind.prepare || (await originalQuery(ctx.db, userId, key).executeTakeFirst())) return {};
+    return kind.prepare(ctx, userId, input).catch(asRefusal);
 }
 
-/** Refusals come in this order: key, PIN, ownership, quote, limits, balance. */
-export async function submit(ctx, action, { auth, key, body: { pin, ...input } }) {
-    const { userId } = auth;
-    const fingerprint = digest(JSON.stringify([action.type, input]));
-    // A refusal from here waits its turn, so that a repeat gets its original even with the rails down.
-    const facts = (await action.prepare?.(ctx, userId, input).catch(asRefusal)) ?? {};
-    const now = ctx.now();
-    const own = { userId, type: action.type, direction: 'out', idempotencyKey: key, fingerprint };
-    const create = (fields) => newTransaction(now, { ...own, ...fields });
+/** Runs the checks that follow the PIN, in their fixed order. */
+function planPayment(ctx, kind, situation) {
+    try {
+        if (situation.user.frozen) throw frozenRefusal();
+        if (situation.facts.refusal) throw situation.facts.refusal;
+        const plan = kind.plan(situation);
+        checkLimits(plan, situation);
+        checkBalances(plan, situation);
+        const { transactions, postings, changes } = plan;
+        const forRails = transactions.filter(({ status }) => status === 'pending');
+        reserveFloat(ctx.float, forRails, situation);
+        return {
+            transaction: transactions[0],
+            changes: [
+                transactions.map(addTransaction),
+                postings.map(post),
+                forRails.map((transaction) => queuePayment(kind.rail, transaction)),
+                changes,
+            ],
+        };
+    } catch (error) {
+        return asRefusal(error);
+    }
+}
 
-    function decide({ state }) {
-        if (!state?.signedIn) return { refusal: signedOut() };
-        if (state.original) return { original: state.original };
+/**
+ * Gives `{transaction}`, or `{transaction, isAnother: true}` if the key was used for another request.
+ * Refusals come in this order: PIN, a freeze, the kind's own, limits, balance, a pause or the float.
+ */
+export async function submit(
+    ctx,
+    kind,
+    { auth: { userId, signInId }, key, body: { pin, ...input } },
+) {
+    const fingerprint = digest(JSON.stringify([kind.type, input]));
+    const facts = await factsFor(ctx, kind, { userId, key, input });
+    const own = {
+        userId,
+        type: kind.type,
+        kind: kind.name,
+        direction: 'out',
+        idempotencyKey: key,
+        fingerprint,
+    };
+
+    function decide(state, now) {
+        if (!state.signIn) throw signedOut();
+        if (state.original) return { result: { original: state.original } };
         const checked = checkPin(state.user, pin, ctx.settings.pinPepper, now);
-        const { refusal, changes } = checked.refusal
+        const create = (fields) => newTransaction(now, { ...own, ...fields });
+        const { changes, ...result } = checked.refusal
             ? { refusal: checked.refusal }
-            : planAction(action, { ...state, input, facts, now, create });
-        const transaction = changes?.transactions[0];
-        const settle = transaction?.status === 'pending' ? transaction.id : undefined;
-        const write =
-            (changes || checked.changes) &&
-            changesStatement({ at: now, settle, ...checked.changes, ...changes });
-        return { refusal, transaction, write };
+            : planPayment(ctx, kind, { ...state, input, facts, now, create });
+        return { changes: [checked.changes, changes], result };
     }
 
-    const read = lockAndRead(auth, key, input, facts, now);
-    const { original, refusal, transaction } = await readThenWrite(ctx.database.pool, read, decide);
-    if (original) return replay(ctx.db, original, fingerprint);
-    if (refusal) throw (await action.explain?.(ctx, userId, refusal)) ?? refusal;
-    if (transaction.status === 'pending') ctx.signals.send(SETTLEMENT_DUE);
-    return transactionView(transaction);
+    const { original, refusal, transaction } = await ctx.inBatch({
+        userIds: facts.otherUser ? [userId, facts.otherUser.id] : [userId],
+        reading: readingOf(ctx.db, kind),
+        input: (now) => ({ ...input, userId, signInId, key, dayStart: lagosDayStart(now) }),
+        decide,
+    });
+    if (refusal) throw (await kind.explain?.(ctx, userId, refusal)) ?? refusal;
+    if (transaction) return { transaction };
+    const first = await findTransaction(ctx.db, original);
+    return { transaction: first, isAnother: first.fingerprint !== fingerprint };
 }

@@ -1,4 +1,4 @@
-import { DOCUMENTED_ROUTES, ErrorReply } from '../../src/openapi.js';
+import { DOCUMENTED_ROUTES, ErrorReply } from '../../src/http/openapi.js';
 
 /** Throws unless a reply is what the OpenAPI document says, so that no test can pass on drift. */
 export function checkAgainstContract(method, url, reply) {

@@ -1,6 +1,7 @@
 import { copyFileSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
+import { sql } from 'kysely';
 import pg from 'pg';
 import { sandboxEnv } from '../../../../scripts/sandboxEnv.js';
 import { startStack } from './stack.js';
@@ -37,6 +38,10 @@ export function readRelease(folder) {
             copyFileSync(file('sandbox.jsonl'), join(env.DATA_DIR, 'sandbox.jsonl'));
             const stack = await startStack({ ...env, ...facts.settings });
             await stack.passTime(new Date(facts.takenAt) - stack.now());
+            // The limiter goes by the real clock.
+            await sql`update throttles set expire = expire + ${Date.now() - stack.now()}`.execute(
+                stack.ctx.db,
+            );
             return stack;
         },
     };

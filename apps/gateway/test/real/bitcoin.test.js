@@ -3,9 +3,10 @@ import { after, test } from 'node:test';
 import { HDKey } from '@scure/bip32';
 import { mnemonicToSeedSync } from '@scure/bip39';
 import { Decimal, TEST_NETWORK, Transaction, p2wpkh } from '@scure/btc-signer';
+import { eventually } from '../../../../scripts/eventually.js';
 import { serveRpc } from '../support/bitcoinNode.js';
 import { startRegtest } from '../support/regtest.js';
-import { TEST_KEYS, eventually, startWallet } from '../support/wallet.js';
+import { TEST_KEYS, startWallet } from '../support/wallet.js';
 
 const REGTEST = { ...TEST_NETWORK, bech32: 'bcrt' };
 const { xpub, path } = TEST_KEYS.bitcoinRegtest;

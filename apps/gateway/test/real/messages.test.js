@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { eventually } from '../../../../scripts/eventually.js';
 import { urlAt } from '../../../../scripts/sandboxEnv.js';
 import { startKannel } from '../support/kannel.js';
 import { MAIL_FROM, startMailServer } from '../support/mailServer.js';
-import { PASSWORD, eventually, startWallet } from '../support/wallet.js';
+import { PASSWORD, startWallet } from '../support/wallet.js';
 
 test('codes and news of money reach a mailbox over SMTP, and a phone through Kannel', async (t) => {
     const [mail, kannel] = await Promise.all([startMailServer(), startKannel(t)]);

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { sandboxSecrets } from '@crypto-naira/service/sandboxSecrets';
 import { CLI, freePort, runCli, startProcess } from '../../../../scripts/processes.js';
 import { sandboxEnv, urlAt } from '../../../../scripts/sandboxEnv.js';
@@ -10,21 +9,6 @@ import { sandboxEnv, urlAt } from '../../../../scripts/sandboxEnv.js';
 export const TEST_KEYS = JSON.parse(
     readFileSync(new URL('../../src/addresses/testKeys.json', import.meta.url)),
 );
-
-/** What `check` gives, once it neither throws nor gives false. */
-export async function eventually(check, timeoutMs = 60_000) {
-    const deadline = Date.now() + timeoutMs;
-    for (;;) {
-        try {
-            const result = await check();
-            if (result === false) throw new Error(`Never true: ${check}`);
-            return result;
-        } catch (error) {
-            if (Date.now() > deadline) throw error;
-        }
-        await sleep(100);
-    }
-}
 
 /** A gateway with data and ports of its own, not yet started. It uses TEST_DATABASE_URL if set. */
 export async function prepareGateway({ config, env: more }) {

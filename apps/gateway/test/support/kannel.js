@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { createInterface } from 'node:readline';
+import { eventually } from '../../../../scripts/eventually.js';
 import { freePort } from '../../../../scripts/processes.js';
 import { scratchFolder, urlAt } from '../../../../scripts/sandboxEnv.js';
-import { eventually } from './gateway.js';
 
 // Where Debian's kannel and kannel-extras put their programs.
 const PATH = [process.env.PATH, '/usr/sbin', '/usr/lib/kannel/test'].join(delimiter);

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { eventually } from './gateway.js';
+import { eventually } from '../../../../scripts/eventually.js';
 
 const becomes = (read) => (expected) =>
     eventually(async () => assert.deepEqual(await read(), expected));

@@ -5,9 +5,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { bech32 } from '@scure/base';
 import which from 'which';
+import { eventually } from '../../../../scripts/eventually.js';
 import { freePort } from '../../../../scripts/processes.js';
 import { createNode } from '../../src/chains/node.js';
-import { eventually } from './gateway.js';
 
 const FLAGS = [
     '-regtest',

@@ -3,7 +3,7 @@ import { clientFor } from '../../../../scripts/sandboxEnv.js';
 import { prepareGateway } from './gateway.js';
 import { asReceiver } from './receiver.js';
 
-export { TEST_KEYS, eventually } from './gateway.js';
+export { TEST_KEYS } from './gateway.js';
 
 export const PIN = '4821';
 export const PASSWORD = 'a long password';

@@ -1,9 +1,9 @@
+import { formatLagosDate } from '@crypto-naira/shared/lagosTime';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Platform } from 'react-native';
-import { formatLagosDate } from '@crypto-naira/shared/lagosTime';
 import { Button, ChoiceField } from './ui';
 
 /** An optional date from `earliest` on. Dates are 'YYYY-MM-DD'. */

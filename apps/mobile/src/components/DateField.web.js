@@ -1,5 +1,5 @@
-import { Labelled } from './ui';
 import { radius, type, useColors } from '../theme';
+import { Labelled } from './ui';
 
 export function DateField({ label, value, earliest, error, onChange }) {
     const colors = useColors();

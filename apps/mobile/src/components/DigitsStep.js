@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { DigitsInput, Notice, Stack } from './ui';
 import { buzz } from '../platform/haptics';
 import { useColors } from '../theme';
+import { DigitsInput, Notice, Stack } from './ui';
 
 /**
  * Takes a code or a PIN and calls `onEntered` once for each entry, however often the input says

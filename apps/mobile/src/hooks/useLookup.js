@@ -1,14 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../api/client';
 import { keys } from '../api/keys';
-import { useSettled } from './useSettled';
+import { useDebounced } from './useDebounced';
 
 /**
  * Looks `input` up when typing pauses. `input` is undefined while it is not complete. What comes
  * back always belongs to the input on screen, never to an earlier one.
  */
 export function useLookup(path, input) {
-    const isSettled = useSettled(input ?? null);
+    const isSettled = useDebounced(input ?? null);
     const { data, error, refetch } = useQuery({
         queryKey: keys.lookup(path, input),
         queryFn: () => api.post(path, input),

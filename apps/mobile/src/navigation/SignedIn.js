@@ -23,8 +23,8 @@ import { ResultScreen } from '../features/transactions/ResultScreen';
 import { TransactionScreen } from '../features/transactions/TransactionScreen';
 import { FundScreen } from '../features/wallets/FundScreen';
 import { UserData } from '../providers/UserData';
+import { rootNavigation } from '../stores/rootNavigation';
 import { AppStack } from './AppStack';
-import { rootNavigation } from './rootNavigation';
 import { Tabs } from './Tabs';
 
 const SCREENS = {

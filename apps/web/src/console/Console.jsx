@@ -1,17 +1,17 @@
+import { useQuery } from '@tanstack/react-query';
 import { Inbox, ScrollText, Search, TriangleAlert } from 'lucide-react';
 import { BrowserRouter, NavLink, Navigate, Route, Routes } from 'react-router';
-import { useQuery } from '@tanstack/react-query';
 import { Brand, SandboxStrip } from '../components/Brand.jsx';
 import { Loaded } from '../components/States.jsx';
 import { request } from '../request.js';
 import { ActionButton, ActionForm, Input } from './Actions.jsx';
+import { useRead } from './api.js';
 import { AttentionPage } from './AttentionPage.jsx';
 import { LogPage } from './LogPage.jsx';
 import { QueuePage } from './QueuePage.jsx';
 import { SearchPage } from './SearchPage.jsx';
 import { TicketPage } from './TicketPage.jsx';
 import { UserPage } from './UserPage.jsx';
-import { useRead } from './api.js';
 
 const PLACES = [
     ['/tickets', 'Tickets', Inbox],

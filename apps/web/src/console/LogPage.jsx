@@ -1,7 +1,7 @@
 import { formatLagosDateTime } from '@crypto-naira/shared/lagosTime';
 import { Loaded, Rows } from '../components/States.jsx';
-import { UserLink } from './Transactions.jsx';
 import { useRead } from './api.js';
+import { UserLink } from './Transactions.jsx';
 
 export function Actions({ actions }) {
     return (

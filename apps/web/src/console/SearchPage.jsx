@@ -1,8 +1,8 @@
 import { useSearchParams } from 'react-router';
 import { Loaded, Rows } from '../components/States.jsx';
 import { Input } from './Actions.jsx';
-import { Transactions, UserLink } from './Transactions.jsx';
 import { useRead } from './api.js';
+import { Transactions, UserLink } from './Transactions.jsx';
 
 function Results({ users, transactions }) {
     if (transactions.length > 0) return <Transactions transactions={transactions} open />;

@@ -3,9 +3,9 @@ import { useParams } from 'react-router';
 import { Loaded } from '../components/States.jsx';
 import { Status } from '../components/Status.jsx';
 import { ActionButton, ActionForm, Input } from './Actions.jsx';
+import { useRead } from './api.js';
 import { Transactions, UserTransactions } from './Transactions.jsx';
 import { UserCard } from './UserCard.jsx';
-import { useRead } from './api.js';
 
 function Message({ from, text, imageUrl, createdAt }) {
     return (

@@ -1,6 +1,5 @@
 import { formatCrypto, formatNaira } from '@crypto-naira/shared/format';
 import { formatLagosDateTime } from '@crypto-naira/shared/lagosTime';
-import { transactionTitle } from '@crypto-naira/shared/transactions';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { Link } from 'react-router';
 import { Facts } from '../components/Facts.jsx';
@@ -74,8 +73,7 @@ export function Transactions({ transactions, open, empty = 'No transactions.' })
                     <summary className="flex cursor-pointer items-start justify-between gap-3">
                         <span>
                             <span className="block font-semibold">
-                                {transactionTitle(transaction)} ·{' '}
-                                {formatNaira(transaction.nairaKobo)}
+                                {transaction.title} · {formatNaira(transaction.nairaKobo)}
                             </span>
                             <span className="text-quiet">
                                 {transaction.reference} ·{' '}

@@ -9,6 +9,7 @@ import { SECOND } from '../time.js';
 const CHANNEL = 'signals';
 const TOPICS_PER_NOTIFY = 150; // A payload holds 8,000 bytes.
 const BATCH_MS = 10;
+const PING_MS = 5 * SECOND;
 
 export function createLocalSignals() {
     const emitter = new EventEmitter().setMaxListeners(0);
@@ -66,6 +67,8 @@ export async function createSharedSignals(createClient, log) {
     }
 
     await listen();
+    // A connection that has gone silent times out on this, which ends it.
+    const ping = setInterval(() => client.query('select').catch(() => {}), PING_MS).unref();
     return {
         on: local.on,
         send(topic) {
@@ -76,6 +79,7 @@ export async function createSharedSignals(createClient, log) {
         async close() {
             closed = true;
             clearTimeout(retry);
+            clearInterval(ping);
             await client.end();
         },
     };

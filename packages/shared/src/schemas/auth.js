@@ -20,15 +20,19 @@ export const registerSchema = z.object({
     fullName: typed(parseFullName, 'Enter your full name.'),
 });
 
-export const loginSchema = z.object({
+export const signInSchema = z.object({
     contact,
     password,
     deviceToken: string('The device token must be text.').nullish(),
 });
 
 export const refreshSchema = z.object({ refreshToken: string('Give the refresh token.') });
-export const resetPasswordSchema = z.object({ contact, code: oneTimeCode, password: newPassword });
+export const forgottenPasswordSchema = z.object({
+    contact,
+    code: oneTimeCode,
+    password: newPassword,
+});
 export const setPinSchema = z.object({ pin });
 export const changePinSchema = z.object({ oldPin: pin, newPin: pin });
-export const resetPinSchema = z.object({ password, code: oneTimeCode, pin });
+export const forgottenPinSchema = z.object({ password, code: oneTimeCode, pin });
 export const profileSchema = z.object({ username: typed(parseUsername, 'Choose a username.') });

@@ -10,6 +10,7 @@ export const userLookupSchema = z.object({ handle });
 
 export const userTransferSchema = z.object({
     recipient: handle,
+    recipientId: field.id('Look the recipient up first.').optional(),
     nairaKobo: field.kobo,
     note: field.note,
     pin: field.pin,

@@ -24,4 +24,4 @@ export const quoteSchema = z
     });
 
 export const sellSchema = z.object({ quoteId, bankAccountId: id('Choose a bank account.'), pin });
-export const buySchema = z.object({ quoteId, pin });
+export const tradeSchema = z.object({ quoteId, pin });

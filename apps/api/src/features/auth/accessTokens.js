@@ -19,7 +19,7 @@ export function createAccessTokens(secret, now) {
         if (!payload) return null;
         const claims = {
             userId: payload.sub,
-            sessionId: payload.sid,
+            signInId: payload.sid,
             expiresAt: payload.exp * 1000,
         };
         verified.set(token, claims);
@@ -27,15 +27,15 @@ export function createAccessTokens(secret, now) {
     }
 
     return {
-        async sign(userId, sessionId) {
-            return new SignJWT({ sid: sessionId })
+        async sign(userId, signInId) {
+            return new SignJWT({ sid: signInId })
                 .setProtectedHeader({ alg: 'HS256' })
                 .setSubject(userId)
                 .setIssuedAt(now())
                 .setExpirationTime(plus(now(), LIFE_MS))
                 .sign(await key);
         },
-        /** `{userId, sessionId}`, or null for a token that is forged or has expired. */
+        /** `{userId, signInId}`, or null for a token that is forged or has expired. */
         async verify(token) {
             const claims = verified.get(token) ?? (await readClaims(token));
             return claims?.expiresAt > now() ? claims : null;

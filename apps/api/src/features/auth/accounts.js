@@ -1,10 +1,16 @@
 import { randomInt } from 'node:crypto';
 import { Refusal } from '@crypto-naira/shared/refusal';
-import { recordChanges } from '../../db/changes.js';
+import { signInSchema } from '@crypto-naira/shared/schemas/auth';
+import { record } from '../../db/changes.js';
+import { notify } from '../../db/notify.js';
+import { transact } from '../../db/transact.js';
+import { withUser } from '../../db/userLocks.js';
 import { changedNotice } from '../../money/securityNotices.js';
 import { plainLetters } from '../users/plainLetters.js';
 import { contactColumn, findUser, updateUser } from '../users/queries.js';
+import { isKeptFrom, passesForOurs } from '../users/usernames.js';
 import { proveCode } from './codes.js';
+import { checkNewPassword } from './guessable.js';
 import {
     hashPassword,
     isKnownDevice,
@@ -12,7 +18,7 @@ import {
     provePassword,
     strangerThrottles,
 } from './passwords.js';
-import { endOtherSessions, startSession } from './sessions.js';
+import { endOtherSignIns, startSignIn } from './signIns.js';
 
 /** 'Sa’adatu Ɗanjuma' gives 'saadatu.danjuma'. */
 function usernameFrom(fullName) {
@@ -22,27 +28,37 @@ function usernameFrom(fullName) {
         .split(' ')
         .filter(Boolean);
     const username = words.slice(0, 2).join('.').slice(0, 18);
-    return username.length >= 3 ? username : 'user';
+    return username.length >= 3 && !passesForOurs(username) ? username : 'user';
 }
 
-export async function register(ctx, { contact, code, password, fullName }) {
-    await proveCode(ctx, { contact, code, purpose: 'register' });
+export async function register(ctx, { contact, code, password, fullName }, address) {
+    await checkNewPassword(password);
+    await proveCode(ctx, { contact, code, purpose: 'register' }, { address });
     const passwordHash = await hashPassword(password);
     const row = { ...contactColumn(contact), fullName, passwordHash, createdAt: ctx.now() };
-    return ctx.db.transaction().execute(async (trx) => {
+    return transact(ctx, async (trx, at) => {
         for (let suffix = ''; ; suffix = randomInt(10, 100_000)) {
+            const username = usernameFrom(fullName) + suffix;
+            if (await isKeptFrom(trx, at, username)) continue;
             const user = await trx
                 .insertInto('users')
-                .values({ ...row, username: usernameFrom(fullName) + suffix })
+                .values({ ...row, username })
                 .onConflict((conflict) => conflict.doNothing())
                 .returning('id')
                 .executeTakeFirst();
-            if (user) return startSession(ctx, trx, user.id);
+            if (user) return startSignIn(ctx, trx, user.id);
             if (await findUser(trx, contactColumn(contact))) {
                 throw new Refusal('CONTACT_TAKEN', 'You already have an account. Sign in instead.');
             }
         }
     });
+}
+
+/** The device of a sign-in, if it has signed in to that account before. */
+export async function knownDeviceOf({ db, settings }, body) {
+    const { contact, deviceToken } = signInSchema.safeParse(body).data ?? {};
+    const user = deviceToken && (await findUser(db, contactColumn(contact)));
+    return isKnownDevice(settings.jwtSecret, user?.id, deviceToken) && `devices of ${user.id}`;
 }
 
 export async function logIn(ctx, { contact, password, deviceToken }, address) {
@@ -55,19 +71,19 @@ export async function logIn(ctx, { contact, password, deviceToken }, address) {
             : strangerThrottles(contact, address),
         wrongMessage: 'That phone number or e-mail and password do not match.',
     });
-    return startSession(ctx, ctx.db, user.id);
+    return withUser(ctx, user.id, (trx) => startSignIn(ctx, trx, user.id));
 }
 
-export async function resetPassword(ctx, { contact, code, password }) {
-    await proveCode(ctx, { contact, code, purpose: 'reset_password' });
+export async function resetPassword(ctx, { contact, code, password }, address) {
+    await checkNewPassword(password);
+    await proveCode(ctx, { contact, code, purpose: 'reset_password' }, { address });
     const user = await findUser(ctx.db, contactColumn(contact));
     if (!user) throw new Refusal('NOT_FOUND', `No account uses ${contact}. Create one instead.`);
     const passwordHash = await hashPassword(password);
-    return ctx.db.transaction().execute(async (trx) => {
-        const at = ctx.now();
+    return withUser(ctx, user.id, async (trx, at) => {
         await updateUser(trx, user.id, { passwordHash, passwordResetAt: at });
-        await recordChanges(trx, { at, notifications: [changedNotice(user.id, 'password', at)] });
-        await endOtherSessions(trx, user.id);
-        return startSession(ctx, trx, user.id);
+        await record(trx, at, notify(changedNotice(user.id, 'password', at)));
+        await endOtherSignIns(trx, user.id);
+        return startSignIn(ctx, trx, user.id);
     });
 }

@@ -2,7 +2,7 @@ import { isSameSecret, keyedDigest, randomToken } from '@crypto-naira/service/se
 import { HOUR, MINUTE } from '@crypto-naira/service/time';
 import { Refusal } from '@crypto-naira/shared/refusal';
 import { hash, verify } from '@node-rs/argon2';
-import { spendTry } from './throttle.js';
+import { spendTry } from '../../db/throttles.js';
 
 const QUARTER_HOUR = 15 * MINUTE;
 

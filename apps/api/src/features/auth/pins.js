@@ -1,54 +1,55 @@
 import { DAY, plus } from '@crypto-naira/service/time';
-import { formatLagosDateTime } from '@crypto-naira/shared/lagosTime';
+import { formatLagosDateTime, nextMinute } from '@crypto-naira/shared/lagosTime';
 import { Refusal } from '@crypto-naira/shared/refusal';
-import { recordChanges } from '../../db/changes.js';
-import { lockUser } from '../../money/holds.js';
+import { record } from '../../db/changes.js';
+import { notify } from '../../db/notify.js';
+import { standingSignIn } from '../../db/standingSignIn.js';
+import { spendTry } from '../../db/throttles.js';
+import { withUser } from '../../db/userLocks.js';
 import { checkPin, hashPin } from '../../money/pin.js';
 import { changedNotice } from '../../money/securityNotices.js';
 import { contactOf, findUser, updateUser, userView } from '../users/queries.js';
 import { proveCode } from './codes.js';
+import { checkNewPin } from './guessable.js';
 import { knownDeviceThrottles, provePassword } from './passwords.js';
-import { endOtherSessions, findSession, issueTokens } from './sessions.js';
-import { spendTry } from './throttle.js';
+import { endOtherSignIns, issueTokens } from './signIns.js';
 
 /** Each change sends an SMS at our cost. */
 const CHANGES_PER_DAY = 10;
 
 function savePin(ctx, trx, userId, pin) {
-    return updateUser(trx, userId, { pinHash: hashPin(ctx.settings.pinPepper, pin) });
+    return updateUser(trx, userId, {
+        pinHash: hashPin(ctx.settings.pinPepper, pin),
+        pinFailedCount: 0,
+    });
 }
 
 async function replacePin(ctx, trx, userId, pin) {
     const at = ctx.now();
     const saved = await savePin(ctx, trx, userId, pin);
-    await recordChanges(trx, { at, notifications: [changedNotice(userId, 'PIN', at)] });
+    await record(trx, at, notify(changedNotice(userId, 'PIN', at)));
     return saved;
 }
 
-export function setFirstPin(ctx, { userId, sessionId }, pin) {
-    return ctx.db.transaction().execute(async (trx) => {
-        const user = await lockUser(trx, userId);
+export function setFirstPin(ctx, { userId, signInId }, pin) {
+    checkNewPin(ctx.settings, pin);
+    return withUser(ctx, userId, async (trx, _at, user) => {
         if (user.pinHash) throw new Refusal('PIN_ALREADY_SET', 'You already have a PIN.');
         await savePin(ctx, trx, userId, pin);
-        return issueTokens(ctx, trx, await findSession(trx, sessionId));
+        return issueTokens(ctx, trx, await standingSignIn(trx, signInId).executeTakeFirst());
     });
 }
 
 export async function changePin(ctx, userId, { oldPin, newPin }) {
+    checkNewPin(ctx.settings, newPin, 'newPin');
     const takeBack = await spendTry(
         ctx,
         [{ key: `PIN change ${userId}`, limit: CHANGES_PER_DAY, windowMs: DAY }],
         `A PIN can be changed ${CHANGES_PER_DAY} times a day. Try again tomorrow, or reset it.`,
     );
-    const refused = await ctx.db.transaction().execute(async (trx) => {
-        const at = ctx.now();
-        const { refusal, changes } = checkPin(
-            await lockUser(trx, userId),
-            oldPin,
-            ctx.settings.pinPepper,
-            at,
-        );
-        await recordChanges(trx, { at, ...changes });
+    const refused = await withUser(ctx, userId, async (trx, at, user) => {
+        const { refusal, changes } = checkPin(user, oldPin, ctx.settings.pinPepper, at);
+        await record(trx, at, changes);
         if (!refusal) await replacePin(ctx, trx, userId, newPin);
         return refusal;
     });
@@ -61,12 +62,13 @@ export async function changePin(ctx, userId, { oldPin, newPin }) {
 function checkResetIsAllowed({ passwordResetAt }, now) {
     const allowedAt = passwordResetAt && plus(passwordResetAt, DAY);
     if (allowedAt <= now) return;
-    const message = `Your password was just reset, so your PIN can be reset from ${formatLagosDateTime(allowedAt)}.`;
+    const message = `Your password was just reset, so your PIN can be reset from ${formatLagosDateTime(nextMinute(allowedAt))}.`;
     throw new Refusal('PIN_RESET_BLOCKED', message, { allowedAt });
 }
 
-/** Sets a new PIN. A lock stays until its time is up. */
-export async function resetPin(ctx, { userId, sessionId }, { password, code, pin }) {
+/** Sets a new PIN and clears the count of wrong tries. A lock stays until its time is up. */
+export async function resetPin(ctx, { userId, signInId }, { password, code, pin }, address) {
+    checkNewPin(ctx.settings, pin);
     const user = await findUser(ctx.db, { id: userId });
     checkResetIsAllowed(user, ctx.now());
     await provePassword(ctx, {
@@ -75,10 +77,10 @@ export async function resetPin(ctx, { userId, sessionId }, { password, code, pin
         throttles: knownDeviceThrottles(userId),
         wrongMessage: 'That password is wrong.',
     });
-    await proveCode(ctx, { contact: contactOf(user), code, purpose: 'reset_pin' });
-    return ctx.db.transaction().execute(async (trx) => {
+    await proveCode(ctx, { contact: contactOf(user), code, purpose: 'reset_pin' }, { address });
+    return withUser(ctx, userId, async (trx) => {
         const saved = await replacePin(ctx, trx, userId, pin);
-        await endOtherSessions(trx, userId, sessionId);
+        await endOtherSignIns(trx, userId, signInId);
         return userView(saved);
     });
 }

@@ -1,9 +1,11 @@
 import * as schemas from '@crypto-naira/shared/schemas/auth';
-import { Session, User, object, text } from '../../replies.js';
-import { logIn, register, resetPassword } from './accounts.js';
+import { object, text } from '@crypto-naira/shared/schemas/replyFields';
+import { User } from '../users/userReply.js';
+import { knownDeviceOf, logIn, register, resetPassword } from './accounts.js';
 import { proveCode, sendCode } from './codes.js';
 import { changePin, resetPin, setFirstPin } from './pins.js';
-import { endSession, refreshSession } from './sessions.js';
+import { Session } from './sessionReply.js';
+import { endSignIn, refreshSignIn } from './signIns.js';
 
 const waysIn = [
     {
@@ -11,8 +13,8 @@ const waysIn = [
         summary: 'Send a one-time code',
         body: schemas.sendCodeSchema,
         reply: object({ contact: text }),
-        async handle(ctx, { body }) {
-            await sendCode(ctx, body);
+        async handle(ctx, { body, address }) {
+            await sendCode(ctx, body, address());
             return { contact: body.contact };
         },
     },
@@ -20,41 +22,45 @@ const waysIn = [
         path: '/auth/otp/check',
         summary: 'Check a code without using it up; a wrong one counts as a try',
         body: schemas.checkCodeSchema,
-        handle: (ctx, { body }) => proveCode(ctx, body, { keep: true }),
+        handle: (ctx, { body, address }) =>
+            proveCode(ctx, body, { address: address(), keep: true }),
     },
     {
         path: '/auth/register',
         summary: 'Create an account',
         body: schemas.registerSchema,
         reply: Session,
-        handle: (ctx, { body }) => register(ctx, body),
+        handle: (ctx, { body, address }) => register(ctx, body, address()),
     },
     {
         path: '/auth/login',
         summary: 'Sign in',
-        body: schemas.loginSchema,
+        callerOf: knownDeviceOf,
+        body: schemas.signInSchema,
         reply: Session,
         handle: (ctx, { body, address }) => logIn(ctx, body, address()),
     },
     {
         path: '/auth/refresh',
         summary: 'Swap a refresh token for new tokens',
+        isRoutine: true,
         body: schemas.refreshSchema,
         reply: Session,
-        handle: (ctx, { body }) => refreshSession(ctx, body.refreshToken),
+        handle: (ctx, { body }) => refreshSignIn(ctx, body.refreshToken),
     },
     {
         path: '/auth/logout',
         summary: 'End a sign-in',
+        isRoutine: true,
         body: schemas.refreshSchema,
-        handle: (ctx, { body }) => endSession(ctx.db, body.refreshToken),
+        handle: (ctx, { body }) => endSignIn(ctx.db, body.refreshToken),
     },
     {
         path: '/auth/password/reset',
         summary: 'Set a forgotten password with a code, and sign out other devices',
-        body: schemas.resetPasswordSchema,
+        body: schemas.forgottenPasswordSchema,
         reply: Session,
-        handle: (ctx, { body }) => resetPassword(ctx, body),
+        handle: (ctx, { body, address }) => resetPassword(ctx, body, address()),
     },
 ];
 
@@ -75,9 +81,9 @@ const pinRoutes = [
     {
         path: '/auth/pin/reset',
         summary: 'Set a forgotten PIN with the password and a code, and sign out other devices',
-        body: schemas.resetPinSchema,
+        body: schemas.forgottenPinSchema,
         reply: User,
-        handle: (ctx, { auth, body }) => resetPin(ctx, auth, body),
+        handle: (ctx, { auth, body, address }) => resetPin(ctx, auth, body, address()),
     },
 ];
 

@@ -1,6 +1,7 @@
+import { list, object, text } from '@crypto-naira/shared/schemas/replyFields';
 import { bankAccountSchema } from '@crypto-naira/shared/schemas/trade';
 import { z } from 'zod';
-import { BankAccount, list, object, text } from '../../replies.js';
+import { BankAccount } from './bankAccountReply.js';
 import { bankHealth } from './health.js';
 import { lookUpAccount } from './lookup.js';
 import { deleteBankAccount, listBankAccounts, saveBankAccount } from './savedAccounts.js';
@@ -28,8 +29,8 @@ export const bankRoutes = [
         summary: "Look up an account holder's name",
         body: bankAccountSchema,
         reply: object({ accountName: text }),
-        handle: async ({ rails }, { body }) => ({
-            accountName: (await lookUpAccount(rails, body)).accountName,
+        handle: async (ctx, { auth, body }) => ({
+            accountName: (await lookUpAccount(ctx, auth.userId, body)).accountName,
         }),
     },
     {
@@ -53,6 +54,6 @@ export const bankRoutes = [
         method: 'delete',
         path: '/bank-accounts/:id',
         summary: 'Delete a saved bank account',
-        handle: ({ db }, { auth, params }) => deleteBankAccount(db, auth.userId, params.id),
+        handle: (ctx, { auth, params }) => deleteBankAccount(ctx, auth.userId, params.id),
     },
 ];

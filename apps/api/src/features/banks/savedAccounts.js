@@ -1,8 +1,7 @@
 import { MAX_BANK_ACCOUNTS } from '@crypto-naira/shared/limits';
-import { Refusal } from '@crypto-naira/shared/refusal';
+import { Refusal, found } from '@crypto-naira/shared/refusal';
 import { sql } from 'kysely';
-import { lockUser } from '../../money/holds.js';
-import { found } from '../../refusals.js';
+import { withUser } from '../../db/userLocks.js';
 import { lookUpAccount } from './lookup.js';
 
 const savedAccountId = sql`details #>> '{bank,bankAccountId}'`;
@@ -15,6 +14,7 @@ function salesOf(db, userId) {
 export function listBankAccounts(db, userId) {
     const lastUsed = salesOf(db, userId)
         .select(savedAccountId.as('id'))
+        .where('bankCode', 'is not', null)
         .orderBy('createdAt', 'desc')
         .orderBy('seq', 'desc')
         .limit(1);
@@ -27,10 +27,18 @@ export function listBankAccounts(db, userId) {
         .execute();
 }
 
+/** A payment's read of the payer's own `bankAccountId`. */
+export function readSavedAccount(db, given) {
+    return db
+        .selectFrom('bankAccounts')
+        .select(['id as bankAccountId', 'bankCode', 'bankName', 'accountNumber', 'accountName'])
+        .where('id', '=', given('bankAccountId'))
+        .where('userId', '=', given('userId'));
+}
+
 export async function saveBankAccount(ctx, userId, input) {
-    const details = await lookUpAccount(ctx.rails, input);
-    return ctx.db.transaction().execute(async (trx) => {
-        await lockUser(trx, userId);
+    const details = await lookUpAccount(ctx, userId, input);
+    return withUser(ctx, userId, async (trx, at) => {
         const saved = await listBankAccounts(trx, userId);
         const same = saved.find(
             ({ bankCode, accountNumber }) =>
@@ -45,15 +53,14 @@ export async function saveBankAccount(ctx, userId, input) {
         }
         return trx
             .insertInto('bankAccounts')
-            .values({ userId, ...details, createdAt: ctx.now() })
+            .values({ userId, ...details, createdAt: at })
             .returningAll()
             .executeTakeFirst();
     });
 }
 
-export async function deleteBankAccount(db, userId, id) {
-    await db.transaction().execute(async (trx) => {
-        await lockUser(trx, userId);
+export async function deleteBankAccount(ctx, userId, id) {
+    await withUser(ctx, userId, async (trx) => {
         const deleted = await trx
             .deleteFrom('bankAccounts')
             .where('id', '=', id)

@@ -1,6 +1,6 @@
 import { billCustomerSchema } from '@crypto-naira/shared/schemas/payments';
+import { kobo, list, object, text } from '@crypto-naira/shared/schemas/replyFields';
 import { z } from 'zod';
-import { kobo, list, object, text } from '../../replies.js';
 import { lookUpCustomer } from './billers.js';
 
 const Biller = object({
@@ -25,9 +25,9 @@ export const billRoutes = [
         summary: "Check a customer number, and get the customer's name where the provider gives it",
         body: billCustomerSchema,
         reply: object({ customerNumber: text, customerName: text.nullable() }),
-        async handle({ rails }, { body }) {
-            const { biller, ...customer } = await lookUpCustomer(rails, body);
-            return customer;
+        async handle(ctx, { auth, body }) {
+            const { customerNumber, customerName } = await lookUpCustomer(ctx, auth.userId, body);
+            return { customerNumber, customerName };
         },
     },
 ];

@@ -1,13 +1,16 @@
 import { findRow } from '@crypto-naira/service/db/findRow';
 import { formatNaira } from '@crypto-naira/shared/format';
-import { invalidField } from '@crypto-naira/shared/refusal';
-import { recordChanges } from '../../db/changes.js';
-import { findTransaction, isPaidByRails } from '../../money/records.js';
-import { SETTLEMENT_DUE, promptCheck } from '../../money/settlementQueue.js';
-import { found } from '../../refusals.js';
+import { found, invalidField } from '@crypto-naira/shared/refusal';
+import { audited } from '../../db/auditLog.js';
+import { record } from '../../db/changes.js';
+import { notify } from '../../db/notify.js';
+import { withUser } from '../../db/userLocks.js';
+import { freeze, unfreeze } from '../../money/freezes.js';
+import { railOf } from '../../money/kinds.js';
+import { promptCheck } from '../../money/settlementQueue.js';
+import { findTransaction } from '../../money/transactions.js';
 import { findTicket, replyAsAgent, setTicketStatus } from '../support/tickets.js';
 import { updateUser } from '../users/queries.js';
-import { audited } from './auditLog.js';
 
 // All that an agent can do. None of it moves money or ends a payout.
 
@@ -17,30 +20,15 @@ export function setTier(ctx, actor, userId, tier) {
         if (!limits) throw invalidField('tier', `There is no tier ${tier}.`);
         found(await updateUser(trx, userId, { tier }), 'user');
         const body = `You can now move ${formatNaira(limits.perTxKobo)} at a time and ${formatNaira(limits.dailyKobo)} a day.`;
-        await recordChanges(trx, {
-            at,
-            notifications: [{ userId, title: `You are on tier ${tier}`, body }],
-        });
+        await record(trx, at, notify({ userId, title: `You are on tier ${tier}`, body }));
         return { action: 'set the tier', userId, detail: `Tier ${tier}` };
     });
 }
 
 export function setFrozen(ctx, actor, userId, { frozen, reason }) {
-    return audited(ctx, actor, async (trx, at) => {
-        found(await updateUser(trx, userId, { frozen }), 'user');
-        const notice = frozen
-            ? {
-                  title: 'Payments are on hold',
-                  body: 'You can still receive money and message support.',
-              }
-            : { title: 'Payments are back on', body: 'You can sell, buy, send and pay again.' };
-        await recordChanges(trx, { at, notifications: [{ userId, ...notice }] });
-        return {
-            action: frozen ? 'froze the account' : 'unfroze the account',
-            userId,
-            detail: reason,
-        };
-    });
+    return withUser(ctx, userId, (trx, at, user) =>
+        record(trx, at, (frozen ? freeze : unfreeze)(actor, found(user, 'user').id, reason)),
+    );
 }
 
 export function answerTicket(ctx, actor, id, text) {
@@ -62,11 +50,13 @@ export function closeTicket(ctx, actor, id) {
 export async function requery(ctx, actor, id) {
     await audited(ctx, actor, async (trx, at) => {
         const transaction = await findTransaction(trx, { id });
-        found(transaction && isPaidByRails(transaction), 'payout or bill');
-        await promptCheck(trx, id, at);
+        await record(
+            trx,
+            at,
+            promptCheck(found(railOf(ctx, transaction), 'payout or bill'), transaction),
+        );
         return { action: 're-queried', userId: transaction.userId, detail: transaction.reference };
     });
-    ctx.signals.send(SETTLEMENT_DUE);
 }
 
 export function markHandled(ctx, actor, id, reason) {

@@ -1,11 +1,10 @@
 import { findRow } from '@crypto-naira/service/db/findRow';
 import { digest, isSameSecret, randomToken } from '@crypto-naira/service/secrets';
 import { HOUR, plus } from '@crypto-naira/service/time';
-import { Refusal } from '@crypto-naira/shared/refusal';
+import { Refusal, signedOut } from '@crypto-naira/shared/refusal';
 import { parse } from 'cookie';
-import { signedOut } from '../../refusals.js';
+import { audited } from '../../db/auditLog.js';
 import { hashPassword, provePassword, strangerThrottles } from '../auth/passwords.js';
-import { logAction } from './auditLog.js';
 
 const COOKIE = 'agent_session';
 const SHIFT_MS = 12 * HOUR;
@@ -44,7 +43,7 @@ export async function signInAgent(ctx, { email, password }, address, res) {
             expiresAt,
         })
         .execute();
-    await logAction(ctx.db, ctx.now(), { actor: email, action: 'signed in' });
+    await audited(ctx, email, () => ({ action: 'signed in' }));
     res.cookie(COOKIE, token, { ...cookieOptions(ctx.settings), maxAge: SHIFT_MS });
 }
 
@@ -53,17 +52,20 @@ export async function signOutAgent(ctx, { tokenHash }, res) {
     res.clearCookie(COOKIE, cookieOptions(ctx.settings));
 }
 
-/** Sets `req.agent`. A request that changes anything must also carry the session's CSRF token. */
-export async function requireAgent(ctx, req) {
-    req.agent = await ctx.db
+export function identifyAgent(ctx, req) {
+    return ctx.db
         .selectFrom('agentSessions')
         .innerJoin('agents', 'id', 'agentId')
-        .select(['email', 'name', 'tokenHash', 'csrfToken'])
+        .select(['agentId', 'email', 'name', 'tokenHash', 'csrfToken'])
         .where('tokenHash', '=', digest(parse(req.headers.cookie ?? '')[COOKIE] ?? ''))
         .where('expiresAt', '>', ctx.now())
         .executeTakeFirst();
-    if (!req.agent) throw signedOut();
-    if (req.method !== 'GET' && !isSameSecret(req.get('x-csrf-token') ?? '', req.agent.csrfToken)) {
+}
+
+/** A request that changes anything must also carry the session's CSRF token. */
+export function requireAgent(req) {
+    if (!req.auth) throw signedOut();
+    if (req.method !== 'GET' && !isSameSecret(req.get('x-csrf-token') ?? '', req.auth.csrfToken)) {
         throw new Refusal('FORBIDDEN', 'This page is out of date. Reload it and try again.');
     }
 }

@@ -1,14 +1,14 @@
 import { plus } from '@crypto-naira/service/time';
+import { found } from '@crypto-naira/shared/refusal';
 import { parseContact } from '@crypto-naira/shared/typedContact';
 import { parseUsername, withoutSeparators } from '@crypto-naira/shared/typedText';
-import { transactionView } from '../../money/records.js';
 import { STUCK_AFTER_MS } from '../../money/settlementQueue.js';
-import { found } from '../../refusals.js';
 import { setAsidesOf } from '../incoming/setAside.js';
 import { listTickets, ticketView } from '../support/tickets.js';
-import { contactColumn, findUser, limitsOf, userView } from '../users/queries.js';
+import { transactionView } from '../transactions/view.js';
+import { limitsOf } from '../users/limits.js';
+import { contactColumn, findUser, userView } from '../users/queries.js';
 import { holdingsOf } from '../wallets/holdings.js';
-import { recentActions } from './auditLog.js';
 
 const MAX_ROWS = 200;
 
@@ -75,14 +75,27 @@ export async function search(db, typed) {
     };
 }
 
-export async function userFile({ db, now }, id) {
+export async function userFile(ctx, id) {
+    const { db } = ctx;
     const user = userView(found(await findUser(db, { id }), 'user'));
     const [holdings, limits, { tickets }, actions, setAsides] = await Promise.all([
         holdingsOf(db, id),
-        limitsOf(db, id, now()),
+        limitsOf(ctx, id),
         listTickets(db, id),
         recentActions(db, id),
         setAsidesOf(db, id),
     ]);
     return { user, ...holdings, limits, tickets, actions, setAsides };
+}
+
+export function recentActions(db, userId) {
+    return db
+        .selectFrom('auditLog')
+        .leftJoin('users', 'users.id', 'userId')
+        .selectAll('auditLog')
+        .select('fullName')
+        .$if(Boolean(userId), (theirs) => theirs.where('userId', '=', userId))
+        .orderBy('seq', 'desc')
+        .limit(100)
+        .execute();
 }

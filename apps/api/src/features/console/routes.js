@@ -7,8 +7,7 @@ import { readThread } from '../support/tickets.js';
 import { listTransactions } from '../transactions/queries.js';
 import { answerTicket, closeTicket, markHandled, requery, setFrozen, setTier } from './actions.js';
 import { signInAgent, signOutAgent } from './agents.js';
-import { recentActions } from './auditLog.js';
-import { needsAttention, search, ticketQueue, userFile } from './queries.js';
+import { needsAttention, recentActions, search, ticketQueue, userFile } from './queries.js';
 
 const reason = requiredText('Give a reason.', 500);
 const email = requiredText('Enter your e-mail address.', 254).transform((text) =>
@@ -23,7 +22,7 @@ function action(path, act, body) {
         method: 'post',
         path,
         body,
-        handle: (ctx, input) => act(ctx, input.req.agent.email, input.params.id, input.body),
+        handle: (ctx, input) => act(ctx, input.auth.email, input.params.id, input.body),
     };
 }
 
@@ -39,9 +38,9 @@ export const consoleRoutes = [
     {
         method: 'delete',
         path: '/session',
-        handle: (ctx, { req, res }) => signOutAgent(ctx, req.agent, res),
+        handle: (ctx, { auth, res }) => signOutAgent(ctx, auth, res),
     },
-    read('/session', (_ctx, { req }) => ({ name: req.agent.name, csrfToken: req.agent.csrfToken })),
+    read('/session', (_ctx, { auth }) => ({ name: auth.name, csrfToken: auth.csrfToken })),
     read(
         '/tickets',
         ({ db }, { query }) => ticketQueue(db, query.status),

@@ -1,7 +1,7 @@
 import { findRow } from '@crypto-naira/service/db/findRow';
 import { Decimal, NAIRA } from '@crypto-naira/shared/amounts';
 import { sql } from 'kysely';
-import { findTransaction } from '../../money/records.js';
+import { findTransaction } from '../../money/transactions.js';
 
 /*
  * An arrival is money coming in, as one report of a deposit or a bank credit tells of it:

@@ -1,8 +1,8 @@
 import { findRow } from '@crypto-naira/service/db/findRow';
 import { CRYPTO_DIGITS, Decimal } from '@crypto-naira/shared/amounts';
 import { formatCrypto } from '@crypto-naira/shared/format';
+import { lockUser } from '../../db/userLocks.js';
 import { balancesOf } from '../../ledger/queries.js';
-import { lockUser } from '../../money/holds.js';
 import { findMarket, worthKoboOf } from '../prices/market.js';
 import { findAddressOwner } from './destinations.js';
 import { depositKey } from './identity.js';

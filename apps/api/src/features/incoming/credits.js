@@ -1,14 +1,16 @@
 import { NAIRA } from '@crypto-naira/shared/amounts';
 import { formatNaira } from '@crypto-naira/shared/format';
-import { recordChanges } from '../../db/changes.js';
-import { HOUSE, move, posting, walletOf } from '../../ledger/postings.js';
-import { lockUser } from '../../money/holds.js';
-import { receivedNotice } from '../../money/notices.js';
-import { newTransaction } from '../../money/records.js';
+import { flagForSupport } from '../../db/attention.js';
+import { record } from '../../db/changes.js';
+import { notify } from '../../db/notify.js';
+import { lockUser } from '../../db/userLocks.js';
+import { HOUSE, move, walletOf } from '../../ledger/postings.js';
+import { booking } from '../../money/transactions.js';
+import { receivedNotice } from '../notifications/paymentNotices.js';
 import { findRequest } from '../requests/queries.js';
 import { afterReceiving } from '../requests/state.js';
 import { isSameArrival, lockArrival } from './arrivals.js';
-import { flagCredited } from './contradictions.js';
+import { contradictionOf } from './contradictions.js';
 import { findVirtualAccount } from './destinations.js';
 import { creditKey } from './identity.js';
 import { MOST_CREDITED_KOBO, OBSTACLES } from './obstacles.js';
@@ -33,28 +35,26 @@ function arrivalOf(credit, account) {
 async function creditAccount(trx, at, { userId, ownerId }, credit) {
     await lockUser(trx, userId);
     const request = ownerId === userId ? undefined : await findRequest(trx, ownerId);
-    const transaction = newTransaction(at, {
+    const fields = {
         userId,
         type: request ? 'request_payment' : 'fund_naira',
         direction: 'in',
-        status: 'completed',
         nairaKobo: credit.amountKobo,
         counterparty: credit.senderName || 'a bank transfer',
         sessionId: credit.sessionId,
         sourceKey: creditKey(credit),
         details: { requestId: request?.id, note: request?.description },
-    });
-    await recordChanges(trx, {
+    };
+    const { transaction, changes } = booking(at, fields, [
+        move(HOUSE.bank, walletOf(userId), credit.amountKobo),
+    ]);
+    await record(
+        trx,
         at,
-        transactions: [transaction],
-        postings: [
-            posting(transaction.id, 'open', [
-                move(HOUSE.bank, walletOf(userId), credit.amountKobo),
-            ]),
-        ],
-        request: request && afterReceiving(request, transaction, at),
-        notifications: [receivedNotice(transaction)],
-    });
+        changes,
+        request && afterReceiving(request, transaction, at),
+        notify(receivedNotice(transaction)),
+    );
 }
 
 export async function receiveCredit(trx, at, credit) {
@@ -62,8 +62,8 @@ export async function receiveCredit(trx, at, credit) {
     const arrival = arrivalOf(credit, account);
     const { transaction, aside } = await lockArrival(trx, arrival.key);
     if (transaction) {
-        if (!isSameArrival(transaction, arrival))
-            await flagCredited(trx, at, transaction, arrival, 'shares its session id with another');
+        const item = contradictionOf(transaction, arrival, 'shares its session id with another');
+        if (!isSameArrival(transaction, arrival)) await record(trx, at, flagForSupport(item));
     } else if (aside || arrival.obstacle) await setAside(trx, at, arrival, aside);
     else await creditAccount(trx, at, account, credit);
 }

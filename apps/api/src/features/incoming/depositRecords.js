@@ -1,9 +1,15 @@
 import { CRYPTO_DIGITS, roundedDown } from '@crypto-naira/shared/amounts';
 import { formatCrypto } from '@crypto-naira/shared/format';
 import { sql } from 'kysely';
-import { recordChanges } from '../../db/changes.js';
-import { HOUSE, move, posting, walletOf } from '../../ledger/postings.js';
-import { advance, newTransaction } from '../../money/records.js';
+import { record } from '../../db/changes.js';
+import { notify } from '../../db/notify.js';
+import { HOUSE, move, post, posting, walletOf } from '../../ledger/postings.js';
+import {
+    addTransaction,
+    advanced,
+    newTransaction,
+    saveTransaction,
+} from '../../money/transactions.js';
 
 // The owner's transaction for a deposit that can be credited.
 
@@ -19,17 +25,18 @@ export async function openDeposit(trx, at, { key, userId, currency, amount, deci
         sourceKey: key,
         details: { reportedAmount: amount },
     });
-    await recordChanges(trx, { at, transactions: [deposit] });
+    await record(trx, at, addTransaction(deposit));
     return deposit;
 }
 
 /** Takes an uncredited transaction out of history, and frees its key, when the deposit proves to be another. */
 export function discardDeposit(trx, at, deposit) {
-    return advance(trx, at, deposit, deposit.status === 'failed' ? [] : ['failed'], {
+    const discarded = advanced(deposit, at, deposit.status === 'failed' ? [] : ['failed'], {
         failureReason: 'This deposit did not arrive as it was first reported.',
         listing: 'hidden',
         sourceKey: null,
     });
+    return record(trx, at, saveTransaction(discarded));
 }
 
 /** Decimals past the asset's own cannot be credited, and stay with the house. */
@@ -56,7 +63,7 @@ function noticesOf(deposit, worthKobo) {
                   },
               }
             : { title: 'Deposit dropped', body: `The network dropped your deposit of ${amount}.` };
-    return [{ userId, transactionId: id, ...words }];
+    return notify({ userId, transactionId: id, ...words });
 }
 
 /** A sender who raises the fee makes a new transaction, and may take the extra out of the amount. */
@@ -80,7 +87,7 @@ export async function followDeposit(trx, at, deposit, arrival) {
     const { status, progress, isSpam } = arrival;
     const earlier = deposit.details.deposit;
     const hasMoved = status !== deposit.status;
-    const updated = await advance(trx, at, deposit, hasMoved ? [status] : [], {
+    const updated = advanced(deposit, at, hasMoved ? [status] : [], {
         listing: isSpam ? 'quiet' : 'shown',
         failureReason: status === 'failed' ? 'The network dropped this deposit.' : null,
         details: {
@@ -91,11 +98,13 @@ export async function followDeposit(trx, at, deposit, arrival) {
                 progress.confirmations > 0,
         },
     });
-    if (!earlier || status === 'failed') await hideReplaced(trx, deposit.userId);
-    if (!hasMoved || status === 'pending') return;
-    await recordChanges(trx, {
+    const hasEnded = hasMoved && status !== 'pending';
+    await record(
+        trx,
         at,
-        postings: status === 'completed' ? [creditOf(updated, arrival.amount)] : [],
-        notifications: noticesOf(updated, arrival.worthKobo),
-    });
+        saveTransaction(updated),
+        hasEnded && status === 'completed' && post(creditOf(updated, arrival.amount)),
+        hasEnded && noticesOf(updated, arrival.worthKobo),
+    );
+    if (!earlier || status === 'failed') await hideReplaced(trx, deposit.userId);
 }

@@ -1,8 +1,11 @@
 import { Decimal } from '@crypto-naira/shared/amounts';
-import { freezeUser } from '../../money/holds.js';
+import { flagForSupport, wasFlagged } from '../../db/attention.js';
+import { SYSTEM } from '../../db/auditLog.js';
+import { record } from '../../db/changes.js';
+import { freeze } from '../../money/freezes.js';
 import { isSameArrival, lockArrival } from './arrivals.js';
 import { assessDeposit } from './assessDeposit.js';
-import { flagCredited } from './contradictions.js';
+import { contradictionOf } from './contradictions.js';
 import { discardDeposit, followDeposit, openDeposit } from './depositRecords.js';
 import { depositAddress, findAddressOwner } from './destinations.js';
 import { depositKey } from './identity.js';
@@ -28,12 +31,18 @@ async function contest(trx, at, deposit, arrival) {
     const what = isDropped
         ? 'was dropped after it was credited'
         : 'was reported again with other details';
-    const isNews = await flagCredited(trx, at, deposit, arrival, what);
-    if (isNews && isDropped) await freezeUser(trx, at, deposit);
+    const item = contradictionOf(deposit, arrival, what);
+    if (await wasFlagged(trx, item)) return;
+    await record(
+        trx,
+        at,
+        flagForSupport(item),
+        isDropped && freeze(SYSTEM, item.userId, item.summary),
+    );
 }
 
 /** Only a statement that was read since we last heard of a deposit can overturn it. */
-export async function receiveDeposit(trx, at, seen, readAt) {
+export async function receiveDeposit(trx, at, seen, { readAt }) {
     if (Decimal(seen.amount).eq(0)) return;
     const { transaction, aside } = await lockArrival(trx, depositKey(seen));
     const arrival = await assessDeposit(trx, seen);
@@ -57,5 +66,4 @@ export async function receiveDeposit(trx, at, seen, readAt) {
             stands ? transaction : await openDeposit(trx, at, arrival),
             arrival,
         );
-    return { topic: transaction?.id };
 }

@@ -1,5 +1,6 @@
 import { digest } from '@crypto-naira/service/secrets';
-import { flagForSupport } from '../../money/holds.js';
+import { flagForSupport } from '../../db/attention.js';
+import { record } from '../../db/changes.js';
 import { REPORTS, SWEEP_DUE, applyReport } from './reports.js';
 
 const REPORT_OF_EVENT = new Map([
@@ -13,7 +14,7 @@ function unknownEvent(type) {
     const summary = `A connector sends events of the type ${type}, which we do not know. They are stored and not applied.`;
     return {
         apply: (trx, at) =>
-            flagForSupport(trx, at, { key: `event ${type}`, kind: 'unreadable', summary }),
+            record(trx, at, flagForSupport({ key: `event ${type}`, kind: 'unreadable', summary })),
     };
 }
 

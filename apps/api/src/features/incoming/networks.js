@@ -1,7 +1,6 @@
 import { findRow } from '@crypto-naira/service/db/findRow';
-import { invalidField } from '@crypto-naira/shared/refusal';
+import { found, invalidField } from '@crypto-naira/shared/refusal';
 import { sql } from 'kysely';
-import { found } from '../../refusals.js';
 
 /** Every asset and network on which we credit it. An asset's default network comes first. */
 export function listPairs(db) {

@@ -1,5 +1,6 @@
 import { NAIRA } from '@crypto-naira/shared/amounts';
 import { sql } from 'kysely';
+import { transact } from '../../db/transact.js';
 import { isSameMoney } from './arrivals.js';
 import { receiveCredit } from './credits.js';
 import { askForOwnAddress, receiveDeposit } from './deposits.js';
@@ -24,7 +25,7 @@ const isFinal = (held, currency, amount) =>
  *   keyOf     the reference or key under which we hold it
  *   isKnown   (report, held) => whether it is sure to change nothing, so that a sweep can pass it by
  *   prepare   optional; (ctx, report), for calls to the rails, which no transaction may wait on
- *   apply     (trx, at, report, readAt) => optionally `{topic}` to signal, or `{inDoubt: true}`
+ *   apply     (trx, at, report, {ctx, readAt}) => `{inDoubt: true}` to leave it to the statement
  */
 export const REPORTS = {
     payout: payment,
@@ -65,10 +66,8 @@ export async function withOurRecords(db, entries) {
  */
 export async function applyReport(ctx, { prepare, apply }, report, { readAt, admit }) {
     await prepare?.(ctx, report);
-    const result = await ctx.db.transaction().execute(async (trx) => {
-        const at = ctx.now();
-        if (!admit || (await admit(trx, at))) return apply(trx, at, report, readAt);
+    const result = await transact(ctx, async (trx, at) => {
+        if (!admit || (await admit(trx, at))) return apply(trx, at, report, { ctx, readAt });
     });
-    if (result?.topic) ctx.signals.send(result.topic);
     return !result?.inDoubt;
 }

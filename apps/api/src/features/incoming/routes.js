@@ -1,9 +1,9 @@
 import { verifyEvent } from '@crypto-naira/rails/events';
 import { EVENTS } from '@crypto-naira/rails/protocol';
 import { name } from '@crypto-naira/rails/schemas';
+import { parseInput } from '@crypto-naira/shared/refusal';
 import express from 'express';
 import { z } from 'zod';
-import { parseInput } from '../../middleware/mountRoutes.js';
 import { receiveEvent } from './events.js';
 
 const envelope = z.object({ type: name, data: z.unknown() });

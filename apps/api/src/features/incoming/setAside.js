@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { DAY, plus } from '@crypto-naira/service/time';
-import { CRYPTO_DIGITS, Decimal, NAIRA, roundedDown } from '@crypto-naira/shared/amounts';
+import { CRYPTO_DIGITS, Decimal, roundedDown } from '@crypto-naira/shared/amounts';
 import { sql } from 'kysely';
-import { HOUSE, move } from '../../ledger/postings.js';
-import { recordForHouse } from '../../money/records.js';
+import { record } from '../../db/changes.js';
+import { notify } from '../../db/notify.js';
+import { HOUSE, move, outsideOf } from '../../ledger/postings.js';
+import { booking } from '../../money/transactions.js';
 import { isSameArrival } from './arrivals.js';
 import { OBSTACLES } from './obstacles.js';
 
@@ -11,10 +14,14 @@ function canBeBooked({ isListed, amount }) {
 }
 
 function moveSuspense(trx, at, direction, { key, currency, amount }) {
-    const accounts = [currency === NAIRA ? HOUSE.bank : HOUSE.custody, HOUSE.suspense];
+    const accounts = [outsideOf(currency), HOUSE.suspense];
     if (direction === 'out') accounts.reverse();
     const moved = move(...accounts, roundedDown(amount, CRYPTO_DIGITS), currency);
-    return recordForHouse(trx, at, { type: 'suspense', direction, details: { key } }, [moved]);
+    return record(
+        trx,
+        at,
+        booking(at, { type: 'suspense', direction, details: { key } }, [moved]).changes,
+    );
 }
 
 /** Anyone can send spam for nothing, so all of a network's shares one item. */
@@ -59,11 +66,12 @@ function wasToldOfSpam(trx, at, userId) {
 
 async function tellOwner(trx, at, { userId, obstacle, isSpam }) {
     if (!userId || !obstacle.told || (isSpam && (await wasToldOfSpam(trx, at, userId)))) return {};
-    const { id } = await trx
-        .insertInto('notifications')
-        .values({ userId, title: 'Deposit not credited', body: obstacle.told, createdAt: at })
-        .returning('id')
-        .executeTakeFirst();
+    const id = randomUUID();
+    await record(
+        trx,
+        at,
+        notify({ id, userId, title: 'Deposit not credited', body: obstacle.told }),
+    );
     return { notificationId: id, toldOfSpamAt: isSpam ? at : undefined };
 }
 

@@ -1,7 +1,8 @@
 import { id } from '@crypto-naira/shared/schemas/fields';
+import { count, list, nextPage, time } from '@crypto-naira/shared/schemas/replyFields';
 import { z } from 'zod';
 import { pageField, readPage } from '../../db/paging.js';
-import { Notification, count, list, nextPage, time } from '../../replies.js';
+import { Notification } from './notificationReply.js';
 import { cancelMessages } from './unsentMessages.js';
 
 /** The badge says "99+" from here on, so no more are counted. */

@@ -1,59 +1,53 @@
-import { MINUTE, SECOND } from '@crypto-naira/service/time';
-import { Decimal } from '@crypto-naira/shared/amounts';
-import { isPriceFresh, midRate } from '@crypto-naira/shared/pricing';
+import { formatRate } from '@crypto-naira/shared/format';
+import { midRate } from '@crypto-naira/shared/pricing';
+import { flagForSupport } from '../../db/attention.js';
+import { defineWrite, record } from '../../db/changes.js';
+import { transact } from '../../db/transact.js';
+import { judgeReading } from './judge.js';
 
-// A payout cannot be called back, so a bad price must never reach a quote.
+const savePrice = defineWrite({
+    columns: {
+        assetCode: 'text',
+        priceUsd: 'numeric',
+        usdNgn: 'numeric',
+        fetchedAt: 'timestamptz',
+        jump: 'jsonb',
+        recent: 'jsonb',
+    },
+    statement: ({ given }) => `
+        insert into prices select * from ${given}
+        on conflict (asset_code) do update set (price_usd, usd_ngn, fetched_at, jump, recent) =
+            (excluded.price_usd, excluded.usd_ngn, excluded.fetched_at, excluded.jump, excluded.recent)`,
+});
 
-const MAX_AHEAD_MS = 5 * SECOND;
-const MAX_MOVE = '0.15';
-const JUMP_HOLD_MS = 5 * MINUTE;
-
-function isNear(mid, earlierMid) {
-    return Decimal(mid).minus(earlierMid).abs().lte(Decimal(earlierMid).times(MAX_MOVE));
+function flagHalt(price) {
+    const { assetCode, jump } = price;
+    return flagForSupport({
+        key: `${assetCode} halted ${jump.since.toISOString()}`,
+        kind: 'halted',
+        summary: `${assetCode} moved from ${formatRate(midRate(price))} to ${formatRate(jump.mid)}, so its trading stopped.`,
+    });
 }
 
-/** What to store for one asset after `reading`, or null to leave its `last` good price alone. */
-function judge(reading, last, now) {
-    const { fetchedAt } = reading;
-    const mid = midRate(reading);
-    if (mid === '0' || fetchedAt - now > MAX_AHEAD_MS || !isPriceFresh(fetchedAt, now)) return null;
-    if (fetchedAt < last?.fetchedAt) return null;
-    const accepted = { ...reading, jump: null };
-    if (!last || isNear(mid, midRate(last))) return accepted;
-
-    const { jump } = last;
-    const isHolding = jump && isNear(mid, jump.mid) && isPriceFresh(jump.seenAt, fetchedAt);
-    if (isHolding && fetchedAt - new Date(jump.since) >= JUMP_HOLD_MS) return accepted;
-    const held = isHolding ? jump : { mid, since: fetchedAt };
-    return { ...last, jump: JSON.stringify({ ...held, seenAt: fetchedAt }) };
-}
-
-export async function readPriceFeed({ db, rails, now }) {
-    const { asOf, usdNgn, pricesUsd } = await rails.prices();
-    await db.transaction().execute(async (trx) => {
+export async function readPriceFeed(ctx) {
+    const { asOf: fetchedAt, usdNgn, pricesUsd } = await ctx.rails.prices();
+    await transact(ctx, async (trx, now) => {
         // Every process reads the feed. Locking the assets makes them judge in turn.
         const assets = await trx
             .selectFrom('assets')
-            .select('code')
+            .select(['code', 'isDollar'])
             .orderBy('code')
             .forNoKeyUpdate()
             .execute();
         const stored = await trx.selectFrom('prices').selectAll().execute();
-        for (const { code } of assets) {
-            const reading = {
-                assetCode: code,
-                priceUsd: pricesUsd[code] ?? '0',
-                usdNgn,
-                fetchedAt: asOf,
-            };
-            const last = stored.find(({ assetCode }) => assetCode === code);
-            const next = judge(reading, last, now());
-            if (!next) continue;
-            await trx
-                .insertInto('prices')
-                .values(next)
-                .onConflict((conflict) => conflict.column('assetCode').doUpdateSet(next))
-                .execute();
+
+        function changesFor({ code: assetCode, isDollar }) {
+            const last = stored.find((price) => price.assetCode === assetCode);
+            const reading = { assetCode, priceUsd: pricesUsd[assetCode] ?? '0', usdNgn, fetchedAt };
+            const { price, fault } = judgeReading(reading, { last, isDollar, now });
+            if (fault) ctx.log.warn({ assetCode }, `ignored a price that ${fault}`);
+            return price && [savePrice(price), price.jump && !last.jump && flagHalt(price)];
         }
+        await record(trx, now, assets.filter(({ code }) => code in pricesUsd).map(changesFor));
     });
 }

@@ -2,23 +2,23 @@ import { holdingValueKobo, isPriceFresh } from '@crypto-naira/shared/pricing';
 import { Refusal } from '@crypto-naira/shared/refusal';
 import { sql } from 'kysely';
 
-// A market is an asset with its last good price, if it has had one, and the operator's pause.
+// A market is an asset with its last good price, if it has had one.
 
-function markets(db) {
+export function marketsQuery(db) {
     return db
         .selectFrom('assets')
-        .leftJoin('prices', 'assetCode', 'code')
-        .selectAll('assets')
-        .select(['priceUsd', 'usdNgn', 'fetchedAt'])
-        .select(sql`(select trading_paused from installation)`.as('tradingPaused'));
+        .leftJoin('prices', 'prices.assetCode', 'code')
+        .select(['code', 'name', 'decimals', 'minTrade', 'enabled', 'isDollar'])
+        .select(['priceUsd', 'usdNgn', 'fetchedAt', sql`jump is not null`.as('isHalted')])
+        .select(sql`(select trading_paused from installation where only_row)`.as('tradingPaused'));
 }
 
 export function listMarkets(db) {
-    return markets(db).orderBy('position').execute();
+    return marketsQuery(db).orderBy('position').execute();
 }
 
 export function findMarket(db, code) {
-    return markets(db).where('code', '=', code).executeTakeFirst();
+    return marketsQuery(db).where('code', '=', code).executeTakeFirst();
 }
 
 /** At the last good price of any age, or undefined if there has never been one. */
@@ -30,17 +30,17 @@ export function pricesUnavailable() {
     return new Refusal('PRICES_UNAVAILABLE', 'Prices unavailable. Try again shortly.');
 }
 
-export function checkTradable({ enabled, tradingPaused, fetchedAt }, now) {
-    if (tradingPaused) {
+export function hasLivePrice({ fetchedAt, isHalted }, now) {
+    return !isHalted && isPriceFresh(fetchedAt, now);
+}
+
+export function checkTradable(market, now) {
+    if (market.tradingPaused)
         throw new Refusal(
             'PRICES_UNAVAILABLE',
             'Trading is paused for now. Your balances are safe.',
         );
-    }
-    if (!enabled) throw new Refusal('PRICES_UNAVAILABLE', 'This asset cannot be traded for now.');
-    if (!isPriceFresh(fetchedAt, now)) throw pricesUnavailable();
-}
-
-export async function setTradingPaused(db, tradingPaused) {
-    await db.updateTable('installation').set({ tradingPaused }).execute();
+    if (!market.enabled)
+        throw new Refusal('PRICES_UNAVAILABLE', 'This asset cannot be traded for now.');
+    if (!hasLivePrice(market, now)) throw pricesUnavailable();
 }

@@ -1,8 +1,7 @@
-import { isPriceFresh } from '@crypto-naira/shared/pricing';
+import { found } from '@crypto-naira/shared/refusal';
+import { decimal, list, object, text, time } from '@crypto-naira/shared/schemas/replyFields';
 import { z } from 'zod';
-import { found } from '../../refusals.js';
-import { decimal, list, object, text, time } from '../../replies.js';
-import { findMarket, listMarkets, pricesUnavailable } from './market.js';
+import { findMarket, hasLivePrice, listMarkets, pricesUnavailable } from './market.js';
 
 const Price = object({ assetCode: text, priceUsd: decimal, usdNgn: decimal, fetchedAt: time });
 
@@ -10,12 +9,12 @@ export const priceRoutes = [
     {
         method: 'get',
         path: '/prices',
-        summary: 'Get the prices that are under 2 minutes old',
+        summary: 'Get the prices that are under 2 minutes old and not halted',
         reply: list('prices', Price, { tradingPaused: z.boolean(), serverTime: time }),
         async handle({ db, now }) {
             const serverTime = now();
-            const fresh = (await listMarkets(db)).filter(({ fetchedAt }) =>
-                isPriceFresh(fetchedAt, serverTime),
+            const fresh = (await listMarkets(db)).filter((market) =>
+                hasLivePrice(market, serverTime),
             );
             if (fresh.length === 0) throw pricesUnavailable();
             const prices = fresh.map(({ code, priceUsd, usdNgn, fetchedAt }) => ({

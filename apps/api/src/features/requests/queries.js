@@ -1,6 +1,6 @@
 import { findRow } from '@crypto-naira/service/db/findRow';
+import { found } from '@crypto-naira/shared/refusal';
 import { readPage } from '../../db/paging.js';
-import { found } from '../../refusals.js';
 import { statusOf } from './state.js';
 
 function requests(db) {

@@ -1,9 +1,10 @@
 import { requestSchema } from '@crypto-naira/shared/schemas/payments';
+import { list, nextPage } from '@crypto-naira/shared/schemas/replyFields';
 import { z } from 'zod';
 import { pageField } from '../../db/paging.js';
-import { PaymentRequest, list, nextPage } from '../../replies.js';
 import { listRequests, ownRequest, requestView } from './queries.js';
-import { closeRequest, createRequest, publicRequest } from './service.js';
+import { PaymentRequest } from './requestReply.js';
+import { closeRequest, createRequest, publicRequest } from './requests.js';
 
 function closingRoute(verb, status, summary) {
     return {
@@ -49,5 +50,6 @@ export const payPageRoute = {
     method: 'get',
     path: '/:shareCode',
     access: 'public',
+    isRoutine: true,
     handle: (ctx, { params }) => publicRequest(ctx, params.shareCode),
 };

@@ -1,9 +1,11 @@
+import { list, nextPage } from '@crypto-naira/shared/schemas/replyFields';
 import { messageSchema, ticketSchema } from '@crypto-naira/shared/schemas/support';
 import { z } from 'zod';
 import { pageField } from '../../db/paging.js';
-import { Ticket, list, nextPage } from '../../replies.js';
-import { readUpload, sendImage } from './images.js';
+import { sendImage } from './images.js';
+import { Ticket } from './ticketReply.js';
 import { listTickets, openTicket, readThread, replyAsUser } from './tickets.js';
+import { readUpload } from './uploads.js';
 
 const withImage = { method: 'post', before: readUpload, upload: 'image', reply: Ticket };
 

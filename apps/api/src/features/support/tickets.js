@@ -1,9 +1,15 @@
 import { findRow } from '@crypto-naira/service/db/findRow';
-import { recordChanges } from '../../db/changes.js';
+import { DAY } from '@crypto-naira/service/time';
+import { found } from '@crypto-naira/shared/refusal';
+import { record } from '../../db/changes.js';
+import { notify } from '../../db/notify.js';
 import { readPage } from '../../db/paging.js';
-import { findTransaction } from '../../money/records.js';
-import { found } from '../../refusals.js';
+import { spendTry } from '../../db/throttles.js';
+import { withUser } from '../../db/userLocks.js';
+import { findTransaction } from '../../money/transactions.js';
 import { cleanImage } from './images.js';
+
+const MESSAGES_PER_DAY = 200;
 
 function firstLine(text) {
     return text.split(/\r?\n/)[0].replace(/^(.{79}).{2,}$/su, '$1…');
@@ -60,10 +66,14 @@ async function addMessage(trx, at, ticket, { sender, text, jpeg }) {
     await setTicketStatus(trx, at, ticket.id, sender === 'user' ? 'open' : 'answered');
 }
 
-async function writeAsUser(ctx, { text, file }, ticketIn) {
+async function writeAsUser(ctx, userId, { text, file }, ticketIn) {
+    await spendTry(
+        ctx,
+        [{ key: `support messages ${userId}`, limit: MESSAGES_PER_DAY, windowMs: DAY }],
+        `You can send support ${MESSAGES_PER_DAY} messages a day. We will answer those that you have sent.`,
+    );
     const jpeg = file && (await cleanImage(file.buffer));
-    return ctx.db.transaction().execute(async (trx) => {
-        const at = ctx.now();
+    return withUser(ctx, userId, async (trx, at) => {
         const ticket = await ticketIn(trx, at);
         await addMessage(trx, at, ticket, { sender: 'user', text, jpeg });
         return readThread(trx, { id: ticket.id });
@@ -71,7 +81,7 @@ async function writeAsUser(ctx, { text, file }, ticketIn) {
 }
 
 export function openTicket(ctx, userId, message) {
-    return writeAsUser(ctx, message, async (trx, at) => {
+    return writeAsUser(ctx, userId, message, async (trx, at) => {
         const transactionRef = message.transactionRef?.toUpperCase();
         if (transactionRef)
             found(await findTransaction(trx, { userId, reference: transactionRef }), 'transaction');
@@ -91,7 +101,7 @@ export function openTicket(ctx, userId, message) {
 }
 
 export function replyAsUser(ctx, userId, id, message) {
-    return writeAsUser(ctx, message, (trx) => findTicket(trx, { id, userId }));
+    return writeAsUser(ctx, userId, message, (trx) => findTicket(trx, { id, userId }));
 }
 
 export async function replyAsAgent(trx, at, ticket, text) {
@@ -103,5 +113,5 @@ export async function replyAsAgent(trx, at, ticket, text) {
         body: firstLine(text),
         message: { kind: 'update', parts: ['Support replied: "', text, '" Answer in the app.'] },
     };
-    await recordChanges(trx, { at, notifications: [notice] });
+    await record(trx, at, notify(notice));
 }

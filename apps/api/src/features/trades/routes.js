@@ -1,15 +1,15 @@
-import { quoteSchema, sellSchema } from '@crypto-naira/shared/schemas/trade';
-import { Quote } from '../../replies.js';
-import { moneyRoute } from '../transactions/moneyRoute.js';
-import { sell } from './actions.js';
+import { quoteSchema } from '@crypto-naira/shared/schemas/trade';
+import { paymentRoute } from '../transactions/paymentRoute.js';
+import { sellToBank } from './kinds.js';
+import { Quote } from './quoteReply.js';
 import { createQuote } from './quotes.js';
 
 export const tradeRoutes = [
-    moneyRoute({
+    paymentRoute({
         path: '/sell',
         summary: 'Sell crypto to a saved bank account',
-        body: sellSchema,
-        actionOf: () => sell,
+        body: sellToBank.schema,
+        kindOf: () => sellToBank,
     }),
     {
         method: 'post',

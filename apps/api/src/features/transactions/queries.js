@@ -1,7 +1,9 @@
+import { found } from '@crypto-naira/shared/refusal';
 import { sql } from 'kysely';
+import { holdUntil } from '../../db/holdUntil.js';
 import { readPage } from '../../db/paging.js';
-import { findTransaction, transactionView } from '../../money/records.js';
-import { found } from '../../refusals.js';
+import { findTransaction } from '../../money/transactions.js';
+import { transactionView } from './view.js';
 
 /** A page of the transactions whose columns equal `filters`. Quiet ones come only by type. */
 export async function listTransactions(db, { page, ...filters }, size) {
@@ -14,22 +16,14 @@ export async function listTransactions(db, { page, ...filters }, size) {
     return { transactions: rows.map(transactionView), nextPage };
 }
 
-/** A transaction. A pending one is held for up to `waitMs`, without a connection, until it changes. */
-export async function awaitTransaction({ db, signals }, userId, id, waitMs) {
+/** A transaction. A pending one is held for up to `waitMs`, until it ends or gains a confirmation. */
+export async function awaitTransaction(ctx, userId, id, waitMs) {
     const read = async () =>
-        transactionView(found(await findTransaction(db, { id, userId }), 'transaction'));
-    let wake;
-    const woken = new Promise((resolve) => (wake = resolve));
-    // Listening starts before the first read, so that a change between the two is not missed.
-    const stopListening = signals.on(id, wake);
-    const timer = setTimeout(wake, waitMs);
-    try {
-        const transaction = await read();
-        if (transaction.status !== 'pending' || waitMs === 0) return transaction;
-        await woken;
-        return await read();
-    } finally {
-        stopListening();
-        clearTimeout(timer);
-    }
+        transactionView(found(await findTransaction(ctx.db, { id, userId }), 'transaction'));
+    let first;
+    const isDone = ({ status, deposit }) =>
+        status !== 'pending' || deposit?.confirmations !== (first ??= deposit)?.confirmations;
+    const transaction = await holdUntil(ctx, { topic: id, waitMs, read, isDone });
+    // A signal can be lost.
+    return waitMs === 0 || isDone(transaction) ? transaction : read();
 }

@@ -1,34 +1,24 @@
 import { SECOND } from '@crypto-naira/service/time';
-import * as payments from '@crypto-naira/shared/schemas/payments';
-import { buySchema } from '@crypto-naira/shared/schemas/trade';
-import { TRANSACTION_STATUSES, TRANSACTION_TYPES } from '@crypto-naira/shared/transactions';
+import { list, nextPage } from '@crypto-naira/shared/schemas/replyFields';
+import { TRANSACTION_STATUSES } from '@crypto-naira/shared/transactions';
 import { z } from 'zod';
 import { pageField } from '../../db/paging.js';
-import { Transaction, list, nextPage } from '../../replies.js';
-import { payBill } from '../bills/action.js';
-import { payRequest } from '../requests/action.js';
-import { buy } from '../trades/actions.js';
-import { transferToBank, transferToUser } from '../transfers/actions.js';
-import { idempotencyKey, moneyRoute } from './moneyRoute.js';
+import { PAYMENT_KINDS } from '../paymentKinds.js';
+import { idempotencyKey, paymentRoute } from './paymentRoute.js';
 import { awaitTransaction, listTransactions } from './queries.js';
+import { Transaction } from './transactionReply.js';
+import { TRANSACTION_TYPES } from './view.js';
 
 const MAX_WAIT_SECONDS = 10;
 
-const SCHEMAS = new Map([
-    [buy, buySchema],
-    [transferToUser, payments.userTransferSchema],
-    [transferToBank, payments.bankTransferSchema],
-    [payRequest, payments.requestPaymentSchema],
-    [payBill, payments.billSchema],
-]);
-const ACTIONS = [...SCHEMAS.keys()];
+const KINDS = PAYMENT_KINDS.filter(({ hasOwnRoute }) => !hasOwnRoute);
 
 export const transactionRoutes = [
     {
         method: 'get',
         path: '/transactions/:id',
         summary:
-            'Get a transaction; `wait` holds a pending one for that many seconds or until it changes',
+            'Get a transaction; `wait` holds a pending one for that many seconds or until it ends or gains a confirmation',
         query: z.object({ wait: z.coerce.number().min(0).default(0) }),
         reply: Transaction,
         handle: (ctx, { auth, params, query }) =>
@@ -53,13 +43,13 @@ export const transactionRoutes = [
         handle: ({ db }, { auth, query }) =>
             listTransactions(db, { ...query, userId: auth.userId }),
     },
-    moneyRoute({
+    paymentRoute({
         path: '/transactions',
-        summary: 'Buy, send, pay a request or pay a bill',
+        summary: 'Buy, sell to the naira balance, send, pay a request or pay a bill',
         body: z.discriminatedUnion(
             'type',
-            ACTIONS.map((action) => SCHEMAS.get(action).extend({ type: z.literal(action.type) })),
+            KINDS.map(({ schema, type }) => schema.extend({ type: z.literal(type) })),
         ),
-        actionOf: (body) => ACTIONS.find(({ type }) => type === body.type),
+        kindOf: (body) => KINDS.find(({ type }) => type === body.type),
     }),
 ];

@@ -1,16 +1,12 @@
-import { Refusal } from '@crypto-naira/shared/refusal';
 import { profileSchema } from '@crypto-naira/shared/schemas/auth';
 import { userLookupSchema } from '@crypto-naira/shared/schemas/payments';
-import { User, count, kobo, object, text, time } from '../../replies.js';
-import { findOtherUser, findUser, limitsOf, updateUser, userView } from './queries.js';
-
-const UNIQUE_VIOLATION = '23505';
-
-function explainTaken(error) {
-    if (error.code !== UNIQUE_VIOLATION) throw error;
-    const message = 'Someone already has that username.';
-    throw new Refusal('USERNAME_TAKEN', message, { fields: { username: message } });
-}
+import { count, id, kobo, object, text, time } from '@crypto-naira/shared/schemas/replyFields';
+import { z } from 'zod';
+import { limitsOf } from './limits.js';
+import { findOtherUser } from './lookups.js';
+import { findUser, userView } from './queries.js';
+import { changeUsername } from './usernames.js';
+import { User } from './userReply.js';
 
 export const userRoutes = [
     {
@@ -26,8 +22,8 @@ export const userRoutes = [
         summary: 'Change the username',
         body: profileSchema,
         reply: User,
-        handle: ({ db }, { auth, body }) =>
-            updateUser(db, auth.userId, body).then(userView, explainTaken),
+        handle: (ctx, { auth, body }) =>
+            changeUsername(ctx, auth.userId, body.username).then(userView),
     },
     {
         method: 'get',
@@ -39,19 +35,26 @@ export const userRoutes = [
             dailyKobo: kobo,
             usedTodayKobo: kobo,
             leftTodayKobo: kobo,
+            billsTodayKobo: kobo.describe('Bills have a daily total of their own'),
             resetsAt: time,
+            mostPayableKobo: kobo
+                .nullable()
+                .describe(
+                    'Set while we cannot pay a bank or biller more than this; 0 if payouts are paused',
+                ),
+            transfersPaused: z.boolean(),
         }),
-        handle: ({ db, now }, { auth }) => limitsOf(db, auth.userId, now()),
+        handle: (ctx, { auth }) => limitsOf(ctx, auth.userId),
     },
     {
         method: 'post',
         path: '/users/lookup',
         summary: 'Find another user by their whole username or phone number',
         body: userLookupSchema,
-        reply: object({ fullName: text, username: text }),
-        async handle({ db }, { auth, body }) {
-            const { fullName, username } = await findOtherUser(db, auth.userId, body.handle);
-            return { fullName, username };
+        reply: object({ id, fullName: text, username: text }),
+        async handle(ctx, { auth, body }) {
+            const other = await findOtherUser(ctx, auth.userId, body.handle);
+            return { id: other.id, fullName: other.fullName, username: other.username };
         },
     },
 ];

@@ -1,10 +1,11 @@
 import { code } from '@crypto-naira/shared/schemas/fields';
+import { count, decimal, kobo, list, object, text } from '@crypto-naira/shared/schemas/replyFields';
 import { z } from 'zod';
 import { balancesOf, nairaKoboOf } from '../../ledger/queries.js';
-import { Transaction, count, decimal, kobo, list, object, text } from '../../replies.js';
 import { depositAddress, virtualAccount } from '../incoming/destinations.js';
 import { chooseNetwork } from '../incoming/networks.js';
 import { listTransactions } from '../transactions/queries.js';
+import { Transaction } from '../transactions/transactionReply.js';
 import { holdingsOf } from './holdings.js';
 
 const HOME_ROWS = 5;

@@ -1,4 +1,4 @@
-import { resetPasswordSchema } from '@crypto-naira/shared/schemas/auth';
+import { forgottenPasswordSchema } from '@crypto-naira/shared/schemas/auth';
 import { useState } from 'react';
 import { postSignedOut } from '../../api/http';
 import { FormError } from '../../components/Form';
@@ -9,7 +9,7 @@ import { CodeStep, sendCode } from './CodeStep';
 import { ContactField, PasswordField } from './fields';
 
 const PURPOSE = 'reset_password';
-const schema = resetPasswordSchema.omit({ code: true });
+const schema = forgottenPasswordSchema.omit({ code: true });
 
 export function ForgotPasswordScreen({ route }) {
     const [details, setDetails] = useState(null);

@@ -1,4 +1,4 @@
-import { loginSchema } from '@crypto-naira/shared/schemas/auth';
+import { signInSchema } from '@crypto-naira/shared/schemas/auth';
 import { openURL } from 'expo-linking';
 import { postSignedOut } from '../../api/http';
 import { FormError } from '../../components/Form';
@@ -30,7 +30,7 @@ function SupportLink() {
 }
 
 export function SignInScreen({ navigation }) {
-    const form = useApiForm(loginSchema, { contact: '', password: '' }, signIn);
+    const form = useApiForm(signInSchema, { contact: '', password: '' }, signIn);
     return (
         <Screen title="Welcome back">
             <ContactField form={form} />

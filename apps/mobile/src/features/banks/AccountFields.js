@@ -7,8 +7,8 @@ import { FormField, useFormControl } from '../../components/Form';
 import { LookupResult } from '../../components/LookupResult';
 import { Picker } from '../../components/Picker';
 import { Loaded } from '../../components/ui';
+import { useDebounced } from '../../hooks/useDebounced';
 import { useLookup } from '../../hooks/useLookup';
-import { useSettled } from '../../hooks/useSettled';
 
 export const NO_ACCOUNT = { bankCode: '', accountNumber: '' };
 
@@ -27,7 +27,7 @@ export function useAccountLookup(form) {
     const bankName = banks.data?.find(({ code }) => code === bankCode)?.name;
     // The button waits for a name, so a wrong length is pointed out as soon as typing pauses.
     const typingError =
-        useSettled(accountNumber) && accountNumber.length >= 9
+        useDebounced(accountNumber) && accountNumber.length >= 9
             ? parseAccountNumber(accountNumber).error
             : undefined;
     return {

@@ -13,8 +13,8 @@ import {
     Screen,
     Text,
 } from '../../components/ui';
-import { AddAccountForm } from './AddAccountForm';
 import { describeAccount, useBankAccounts } from './accounts';
+import { AddAccountForm } from './AddAccountForm';
 
 function Accounts({ accounts, onDelete }) {
     const [isAdding, setAdding] = useState(false);

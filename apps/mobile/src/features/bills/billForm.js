@@ -10,7 +10,7 @@ export const CATEGORIES = {
     tv: { label: 'TV', number: 'Smartcard number' },
 };
 
-function parseAmount(category, text) {
+function parseBillAmount(category, text) {
     const parsed = parseNaira(text);
     const error = parsed.error ?? billAmountProblem(category, parsed.value);
     return error ? { error } : parsed;
@@ -21,6 +21,6 @@ export function billFormSchema(category) {
         customerNumber: typed((text) => parseBillCustomer(category, text), 'Enter the number.'),
         ...(PLAN_CATEGORIES.includes(category)
             ? { planCode: code('Choose a plan.') }
-            : { nairaKobo: typed((text) => parseAmount(category, text), 'Enter an amount.') }),
+            : { nairaKobo: typed((text) => parseBillAmount(category, text), 'Enter an amount.') }),
     });
 }

@@ -4,8 +4,8 @@ import { DigitsStep } from '../../components/DigitsStep';
 import { Sheet } from '../../components/Sheet';
 import { Button, Card, Facts, Text } from '../../components/ui';
 import { CheckingNotice } from './CheckingNotice';
-import { useIntent } from './IntentProvider';
 import { useSecondsLeft } from './countdown';
+import { useIntent } from './IntentProvider';
 
 function PinEntry({ confirm, isSending }) {
     const { navigate } = useNavigation();

@@ -3,7 +3,7 @@ import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { api } from '../../api/client';
 import { keys } from '../../api/keys';
-import { showResult } from '../../navigation/rootNavigation';
+import { showResult } from '../../stores/rootNavigation';
 import { createIntentKeeper } from './intentKeeper';
 
 const EAGER_LOOKUPS = 40;

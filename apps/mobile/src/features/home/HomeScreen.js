@@ -19,9 +19,9 @@ import {
 } from '../../components/ui';
 import { useIsOnline } from '../../stores/connection';
 import { CheckingNotice } from '../confirm/CheckingNotice';
+import { isHeld, isPriced } from '../market/offered';
 import { BellButton } from '../notifications/BellButton';
 import { TransactionRow } from '../transactions/TransactionRow';
-import { isHeld, isPriced } from '../wallets/offered';
 import { QuickActions } from './QuickActions';
 
 function Amount({ label, kobo, variant }) {

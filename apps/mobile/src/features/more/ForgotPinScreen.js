@@ -1,4 +1,4 @@
-import { resetPinSchema } from '@crypto-naira/shared/schemas/auth';
+import { forgottenPinSchema } from '@crypto-naira/shared/schemas/auth';
 import { useState } from 'react';
 import { api } from '../../api/client';
 import { useMe } from '../../api/queries';
@@ -6,11 +6,11 @@ import { FormError } from '../../components/Form';
 import { Button, Screen, Text } from '../../components/ui';
 import { useApiForm } from '../../hooks/useApiForm';
 import { CodeStep, checkCode, sendCode } from '../auth/CodeStep';
-import { NewPinSteps } from '../auth/NewPinSteps';
 import { PasswordField } from '../auth/fields';
+import { NewPinSteps } from '../auth/NewPinSteps';
 
 const PURPOSE = 'reset_pin';
-const schema = resetPinSchema.pick({ password: true });
+const schema = forgottenPinSchema.pick({ password: true });
 
 export function ForgotPinScreen({ navigation }) {
     const me = useMe().data;

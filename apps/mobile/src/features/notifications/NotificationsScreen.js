@@ -1,6 +1,6 @@
 import { formatLagosDateTime } from '@crypto-naira/shared/lagosTime';
-import { LastUpdated } from '../../components/LastUpdated';
 import { Bell } from '../../components/icons';
+import { LastUpdated } from '../../components/LastUpdated';
 import { Button, Empty, ListScreen, Notice, Pill, Row } from '../../components/ui';
 import { useInbox, useNotifications, useUnreadCount } from './inbox';
 

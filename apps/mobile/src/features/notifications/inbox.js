@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { api } from '../../api/client';
 import { keys } from '../../api/keys';
 import { usePages } from '../../api/queries';
-import { rootNavigation } from '../../navigation/rootNavigation';
+import { rootNavigation } from '../../stores/rootNavigation';
 
 export const useNotifications = (options) =>
     usePages(keys.notifications, 'notifications', {}, options);

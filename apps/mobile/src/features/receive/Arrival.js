@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { CircleAlert, CircleCheck, Clock } from '../../components/icons';
 import { Inline, Stack, Text, Tile } from '../../components/ui';
 import { radius, space, themedStyles } from '../../theme';
+import { isTooSmall } from '../market/offered';
 import { HelpButton, SellNowButton, useCanSellNow } from '../transactions/actions';
 import { STATUSES, mainAmount, networkOf, progressOf } from '../transactions/describe';
-import { isTooSmall } from '../wallets/offered';
 import { formatWait } from './wait';
 
 function Summary({ transaction, icon, state, children }) {

@@ -6,7 +6,7 @@ import { Sheet } from '../../components/Sheet';
 import { Button, Card, Inline, Stack, Text } from '../../components/ui';
 import { useIsOnline } from '../../stores/connection';
 import { useColors } from '../../theme';
-import { findWallet } from '../wallets/offered';
+import { findWallet } from '../market/offered';
 import { Arrival } from './Arrival';
 import { useArrivals } from './useArrivals';
 

@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { keys } from '../../api/keys';
 import { useGet, usePrices } from '../../api/queries';
-import { isTooSmall } from '../wallets/offered';
+import { isTooSmall } from '../market/offered';
 
 const POLL_MS = 3000;
 /** Long enough to leave for an exchange's app, send from there and come back. */

@@ -5,10 +5,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api } from '../../api/client';
 import { keys } from '../../api/keys';
+import { DateField } from '../../components/DateField';
 import { FormError, FormField, NairaField, useFormControl } from '../../components/Form';
 import { Button, Chips, Screen } from '../../components/ui';
 import { useApiForm } from '../../hooks/useApiForm';
-import { DateField } from '../../components/DateField';
 import { useIsOnline } from '../../stores/connection';
 import { UserField, useUserLookup } from '../send/UserField';
 

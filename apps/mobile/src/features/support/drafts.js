@@ -1,5 +1,3 @@
-import { transactionTitle } from '@crypto-naira/shared/transactions';
-
 // Params of the Ticket screen that start a new ticket with its first message written.
 
 export const RAISE_LIMIT = { text: 'Please raise my limit.' };
@@ -8,6 +6,6 @@ export function helpWith(transaction) {
     const { reference } = transaction;
     return {
         transactionRef: reference,
-        text: `I need help with ${reference} (${transactionTitle(transaction)}).`,
+        text: `I need help with ${reference} (${transaction.title}).`,
     };
 }

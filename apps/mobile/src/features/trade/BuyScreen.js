@@ -1,4 +1,4 @@
-import { WithWallets } from '../wallets/WithWallets';
+import { WithWallets } from '../market/WithWallets';
 import { TradeForm } from './TradeForm';
 
 const ORDER = { path: '/transactions', body: { type: 'buy' }, facts: [] };

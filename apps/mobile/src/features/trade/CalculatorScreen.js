@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Chips, Screen } from '../../components/ui';
-import { AssetChips, useChosenWallet } from '../wallets/AssetChips';
-import { WithWallets } from '../wallets/WithWallets';
+import { AssetChips, useChosenWallet } from '../market/AssetChips';
+import { MarketNotice } from '../market/MarketNotice';
+import { WithWallets } from '../market/WithWallets';
 import { AmountFields, Breakdown } from './AmountFields';
-import { MarketNotice } from './MarketNotice';
 import { useAmounts } from './useAmounts';
 
 const SIDES = [

@@ -2,10 +2,10 @@ import { MAX_BANK_ACCOUNTS } from '@crypto-naira/shared/limits';
 import { useState } from 'react';
 import { Picker } from '../../components/Picker';
 import { Button, Loaded } from '../../components/ui';
+import { describeAccount, payeeFacts, useBankAccounts } from '../banks/accounts';
 import { AddAccountForm } from '../banks/AddAccountForm';
 import { BankWarning } from '../banks/BankWarning';
-import { describeAccount, payeeFacts, useBankAccounts } from '../banks/accounts';
-import { WithWallets } from '../wallets/WithWallets';
+import { WithWallets } from '../market/WithWallets';
 import { TradeForm } from './TradeForm';
 
 function PayoutAccount({ accounts, account, onChoose, onAdd }) {

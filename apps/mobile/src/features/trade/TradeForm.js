@@ -10,10 +10,10 @@ import { hasRunOut, useSecondsLeft } from '../confirm/countdown';
 import { RefusalNotice } from '../confirm/RefusalNotice';
 import { useConfirm } from '../confirm/useConfirm';
 import { shortOfNaira } from '../confirm/useNairaPayment';
-import { AssetChips, useChosenWallet } from '../wallets/AssetChips';
-import { canReceive } from '../wallets/offered';
+import { AssetChips, useChosenWallet } from '../market/AssetChips';
+import { MarketNotice, marketProblem } from '../market/MarketNotice';
+import { canReceive } from '../market/offered';
 import { AmountFields, Breakdown, proceedsOf } from './AmountFields';
-import { MarketNotice, marketProblem } from './MarketNotice';
 import { useAmounts } from './useAmounts';
 import { useQuote } from './useQuote';
 

@@ -3,7 +3,7 @@ import { priceTrade } from '@crypto-naira/shared/pricing';
 import { parseCrypto, parseNaira } from '@crypto-naira/shared/typedAmount';
 import { getLocales } from 'expo-localization';
 import { useState } from 'react';
-import { usePrice } from './usePrice';
+import { usePrice } from '../market/usePrice';
 
 function work(typed, side, asset, price) {
     if (!typed.text.trim()) return {};

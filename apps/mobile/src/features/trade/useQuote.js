@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api } from '../../api/client';
 import { keys } from '../../api/keys';
-import { useSettled } from '../../hooks/useSettled';
+import { useDebounced } from '../../hooks/useDebounced';
 import { startStopwatch } from '../../platform/stopwatch';
 
 async function fetchQuote(input) {
@@ -17,7 +17,7 @@ async function fetchQuote(input) {
 /** The quote for `input`, fetched when typing pauses. It changes only with the input or by `renew`. */
 export function useQuote(input) {
     const [round, setRound] = useState(0);
-    const isSettled = useSettled(input ?? null);
+    const isSettled = useDebounced(input ?? null);
     const { data, error } = useQuery({
         queryKey: keys.quote({ ...input, round }),
         queryFn: () => fetchQuote(input),

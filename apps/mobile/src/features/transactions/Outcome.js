@@ -1,18 +1,18 @@
 import { formatCrypto, formatNaira, formatPowerToken } from '@crypto-naira/shared/format';
-import { formatDebit, reversalTitle, transactionTitle } from '@crypto-naira/shared/transactions';
+import { formatDebit, reversalTitle } from '@crypto-naira/shared/transactions';
 import { useWallets } from '../../api/queries';
 import { CopyButton } from '../../components/CopyButton';
 import { CircleAlert, CircleCheck, Clock, RotateCcw } from '../../components/icons';
 import { Card, Notice, Pill, Stack, Text, Tile } from '../../components/ui';
-import { Timeline } from './Timeline';
 import { STATUSES, mainAmount } from './describe';
+import { Timeline } from './Timeline';
 
 const ICONS = { pending: Clock, completed: CircleCheck, failed: CircleAlert, reversed: RotateCcw };
 
 function headline(transaction) {
     const { status, bank, bill } = transaction;
     if (status === 'reversed') return reversalTitle(transaction);
-    if (!(bank ?? bill)) return transactionTitle(transaction);
+    if (!(bank ?? bill)) return transaction.title;
     return status === 'completed' ? 'Paid' : 'On its way';
 }
 

@@ -1,5 +1,4 @@
 import { formatLagosDateTime } from '@crypto-naira/shared/lagosTime';
-import { transactionTitle } from '@crypto-naira/shared/transactions';
 import { useNavigation } from '@react-navigation/native';
 import { ArrowDownLeft, ArrowUpRight, Banknote, Plus, Zap } from '../../components/icons';
 import { Pill, Row, Text } from '../../components/ui';
@@ -15,7 +14,7 @@ export function TransactionRow({ transaction, opens = 'Transaction' }) {
         <Row
             icon={ICONS[type] ?? ICONS[direction]}
             tone={STATUSES[status].tone}
-            title={transactionTitle(transaction)}
+            title={transaction.title}
             value={
                 <Text variant="strong" tone={isCredit ? 'good' : 'text'} figures>
                     {isCredit && '+'}

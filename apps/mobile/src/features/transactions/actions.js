@@ -5,8 +5,8 @@ import { Share2 } from '../../components/icons';
 import { Button, Notice } from '../../components/ui';
 import { sharePdf } from '../../platform/share';
 import { useConnection, useIsOnline } from '../../stores/connection';
+import { canSell, findWallet } from '../market/offered';
 import { helpWith } from '../support/drafts';
-import { canSell, findWallet } from '../wallets/offered';
 import { receiptHtml } from './receipt';
 
 export function ReceiptButton({ transaction }) {

@@ -1,4 +1,3 @@
-import { transactionTitle } from '@crypto-naira/shared/transactions';
 import escape from 'lodash/escape';
 import { light } from '../../theme/colors';
 import { STATUSES, factsOf, mainAmount } from './describe';
@@ -24,7 +23,7 @@ td { text-align: right; overflow-wrap: anywhere; }
 </style>
 <h1>Crypto Naira receipt</h1>
 ${isSandbox ? '<p><b>Sandbox: no real money moved.</b></p>' : ''}
-<p>${escape(transactionTitle(transaction))}</p>
+<p>${escape(transaction.title)}</p>
 <h2>${escape(mainAmount(transaction))}</h2>
 <mark>${label}</mark>
 <table>${rows.join('')}</table>

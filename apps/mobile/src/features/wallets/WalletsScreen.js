@@ -4,12 +4,12 @@ import { useNavigation } from '@react-navigation/native';
 import { LastUpdated } from '../../components/LastUpdated';
 import { Button, Card, Facts, Inline, Screen, Stack, Text } from '../../components/ui';
 import { useIsOnline } from '../../stores/connection';
-import { MarketNotice, marketProblem } from '../trade/MarketNotice';
-import { usePrice } from '../trade/usePrice';
-import { AssetChips, useChosenWallet } from './AssetChips';
-import { canReceive, isPriced } from './offered';
+import { AssetChips, useChosenWallet } from '../market/AssetChips';
+import { MarketNotice, marketProblem } from '../market/MarketNotice';
+import { canReceive, isPriced } from '../market/offered';
+import { usePrice } from '../market/usePrice';
+import { WithWallets } from '../market/WithWallets';
 import { PriceChart } from './PriceChart';
-import { WithWallets } from './WithWallets';
 
 const FRAME = { tab: true, title: 'Wallets' };
 

@@ -1,0 +1,125 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND } from '@crypto-naira/service/time';
+import { Decimal } from '@crypto-naira/shared/amounts';
+import { formatCrypto, formatNaira } from '@crypto-naira/shared/format';
+import { sql } from 'kysely';
+import { ledgerDifferences } from '../../ledger/check.js';
+import { STUCK_AFTER_MS } from '../../money/settlementQueue.js';
+import { netKobo } from '../../money/transactions.js';
+import { isSameMoney } from '../incoming/arrivals.js';
+import { statusOfDeposit } from '../incoming/assessDeposit.js';
+import { STATUS_FOR } from '../incoming/payments.js';
+import { withOurRecords } from '../incoming/reports.js';
+import { describeEntry } from '../incoming/sweep.js';
+
+const LEDGER_PAGE = 5000;
+
+function comparePayment(entry, ours, { now }) {
+    const name = `The ${entry.kind} ${entry.reference} of ${formatNaira(entry.amountKobo)}`;
+    if (!ours) {
+        const hasMoved = STATUS_FOR[entry.status] !== 'reversed';
+        return hasMoved && `${name} is ${entry.status} at the rails, and the ledger lacks it.`;
+    }
+    if (netKobo(ours) !== entry.amountKobo) {
+        return `${name} is for ${formatNaira(netKobo(ours))} in the ledger.`;
+    }
+    if (entry.accountNumber !== ours.details.bank?.accountNumber)
+        return `${name} went to another account than the ledger's.`;
+    // Its job asks again within 10 minutes, and a pending one has a job.
+    const isSettling = ours.status === 'pending' && now - ours.createdAt < STUCK_AFTER_MS;
+    if (isSettling || STATUS_FOR[entry.status] === ours.status) return null;
+    return `${name} is ${entry.status} at the rails and ${ours.status} in the ledger.`;
+}
+
+function compareDeposit(entry, ours, { networks }) {
+    const { txid, index, amount, assetCode: currency } = entry;
+    const name = `The deposit ${txid}:${index} of ${formatCrypto(amount, currency)}`;
+    const network = networks.find(({ code }) => code === entry.network);
+    const isOwed = statusOfDeposit(entry, network) === 'completed' && Decimal(amount).gt(0);
+    if (ours?.status !== 'completed')
+        return isOwed ? `${name} is confirmed and was not credited.` : null;
+    if (entry.dropped) return `${name} was dropped, and ${ours.reference} credited it.`;
+    return isSameMoney(ours, { currency, amount })
+        ? null
+        : `${name} was credited as ${formatCrypto(ours.cryptoAmount, ours.assetCode)}.`;
+}
+
+function compareCredit(entry, ours) {
+    const name = `The bank credit ${entry.sessionId} of ${formatNaira(entry.amountKobo)}`;
+    if (!ours) return `${name} was not credited.`;
+    return ours.nairaKobo === entry.amountKobo
+        ? null
+        : `${name} was credited as ${formatNaira(ours.nairaKobo)}.`;
+}
+
+const COMPARE = {
+    payout: comparePayment,
+    bill: comparePayment,
+    deposit: compareDeposit,
+    credit: compareCredit,
+};
+
+async function* statementPages(rails, since) {
+    for (const statement of rails.statements) yield* statement.read(since);
+}
+
+/** Holds each statement entry to the ledger. Adds the ids of the transactions met to `seen`. */
+async function railsAgainstLedger({ db, rails, now }, since, seen) {
+    const facts = { now: now(), networks: await db.selectFrom('networks').selectAll().execute() };
+    const differences = [];
+    for await (const { entries, unreadable } of statementPages(rails, since)) {
+        differences.push(...unreadable.map(describeEntry));
+        for (const { entry, held } of await withOurRecords(db, entries)) {
+            // Money that was set aside is accounted for in suspense and under "Needs attention".
+            if (held?.key) continue;
+            if (held) seen.add(held.id);
+            differences.push(COMPARE[entry.kind](entry, held, facts));
+        }
+    }
+    return differences.filter(Boolean);
+}
+
+/** Completed transactions that needed the rails and that their statement lacks. */
+async function ledgerAgainstRails({ database: { patientDb: db }, kinds }, since, seen) {
+    const onRails = [...kinds.values()].filter(({ rail }) => rail).map(({ name }) => name);
+    const differences = [];
+    let rows;
+    do {
+        rows = await db
+            .selectFrom('transactions')
+            .select(['id', 'reference', 'type'])
+            .where('status', '=', 'completed')
+            .where('createdAt', '>=', since)
+            .where(sql`(kind = any (${onRails}) or (direction = 'in' and source_key is not null))`)
+            .where('reference', '>', rows?.at(-1).reference ?? '')
+            .orderBy('reference')
+            .limit(LEDGER_PAGE)
+            .execute();
+        for (const { id, reference, type } of rows) {
+            if (!seen.has(id))
+                differences.push(
+                    `${reference} (${type}) is completed, and the rails' statement lacks it.`,
+                );
+        }
+    } while (rows.length === LEDGER_PAGE);
+    return differences;
+}
+
+async function statementDifferences(ctx, since) {
+    const seen = new Set();
+    return [
+        ...(await railsAgainstLedger(ctx, since, seen)),
+        ...(await ledgerAgainstRails(ctx, since, seen)),
+    ];
+}
+
+/** Everything that differs, inside the ledger and between it and the rails, a sentence each. */
+export async function reconcile(ctx, { since = new Date(0), secondLookMs = 2 * SECOND } = {}) {
+    const inside = await ledgerDifferences(ctx.database.patientDb);
+    const first = await statementDifferences(ctx, since);
+    if (first.length === 0) return inside;
+    // Money that moves during the comparison differs for a moment. A real difference stays.
+    await sleep(secondLookMs);
+    const second = new Set(await statementDifferences(ctx, since));
+    return [...inside, ...first.filter((difference) => second.has(difference))];
+}

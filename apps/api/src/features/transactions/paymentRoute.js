@@ -1,0 +1,33 @@
+import { Refusal } from '@crypto-naira/shared/refusal';
+import { z } from 'zod';
+import { submit } from '../../money/submit.js';
+import { Transaction } from './transactionReply.js';
+import { transactionView } from './view.js';
+
+const KEY_RULE = 'Send an Idempotency-Key header of 1 to 255 printable characters.';
+
+export const idempotencyKey = z.string({ message: KEY_RULE }).regex(/^[ -~]{1,255}$/, KEY_RULE);
+
+/** A route that moves money. `kindOf(body)` picks the kind of payment. */
+export function paymentRoute({ kindOf, ...route }) {
+    return {
+        ...route,
+        method: 'post',
+        // submit checks the sign-in under the user's lock, which saves a round trip.
+        access: 'token',
+        headers: z.object({ 'idempotency-key': idempotencyKey }),
+        reply: Transaction,
+        async handle(ctx, { auth, headers, body }) {
+            const result = await submit(ctx, kindOf(body), {
+                auth,
+                key: headers['idempotency-key'],
+                body,
+            });
+            const transaction = transactionView(result.transaction);
+            if (!result.isAnother) return transaction;
+            const message =
+                'An earlier payment already went through. Check it before you send another.';
+            throw new Refusal('KEY_REUSED', message, { transaction });
+        },
+    };
+}

@@ -1,0 +1,26 @@
+import { authRoutes } from '../features/auth/routes.js';
+import { bankRoutes } from '../features/banks/routes.js';
+import { billRoutes } from '../features/bills/routes.js';
+import { notificationRoutes } from '../features/notifications/routes.js';
+import { priceRoutes } from '../features/prices/routes.js';
+import { requestRoutes } from '../features/requests/routes.js';
+import { supportRoutes } from '../features/support/routes.js';
+import { tradeRoutes } from '../features/trades/routes.js';
+import { transactionRoutes } from '../features/transactions/routes.js';
+import { userRoutes } from '../features/users/routes.js';
+import { walletRoutes } from '../features/wallets/routes.js';
+
+/** The app's routes under /api. Express tries them in order, so the sale comes first. */
+export const appRoutes = [
+    ...tradeRoutes,
+    ...transactionRoutes,
+    ...priceRoutes,
+    ...walletRoutes,
+    ...notificationRoutes,
+    ...bankRoutes,
+    ...authRoutes,
+    ...userRoutes,
+    ...requestRoutes,
+    ...billRoutes,
+    ...supportRoutes,
+];

@@ -1,0 +1,19 @@
+import { OWN_TOTAL_TYPE } from '@crypto-naira/shared/limits';
+import { sql } from 'kysely';
+
+/** A user's tier and limits, with what they have used in the Lagos day from `dayStart`. */
+export function limitsQuery(db, userId, dayStart) {
+    const total = (which) => sql`coalesce(sum(naira_kobo) filter (where ${which}), 0)::bigint`;
+    const isBill = sql`type = ${sql.lit(OWN_TOTAL_TYPE)}`;
+    const today = db
+        .selectFrom('transactions')
+        .select([total(sql`not ${isBill}`).as('usedTodayKobo'), total(isBill).as('billsTodayKobo')])
+        .where('userId', '=', userId)
+        .where('createdAt', '>=', dayStart)
+        .where('createdAt', '<', sql`${dayStart}::timestamptz + interval '24 hours'`)
+        .where(sql`listing = 'shown' and kind is not null and status in ('pending', 'completed')`);
+    return db
+        .selectFrom(['limits', today.as('today')])
+        .select(['tier', 'perTxKobo', 'dailyKobo', 'usedTodayKobo', 'billsTodayKobo'])
+        .where('tier', '=', db.selectFrom('users').select('tier').where('id', '=', userId));
+}
