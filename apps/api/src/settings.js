@@ -30,6 +30,8 @@ const common = commonSettings.extend({
     CALLS_PER_BANK: wholeNumber(1, 100_000).default(100),
     TRUST_PROXY: wholeNumber(0, 10).optional(),
     SUPPORT_CONTACT: z.string().optional(),
+    TERMS_URL: httpUrl.optional(),
+    PRIVACY_URL: httpUrl.optional(),
     RAILS_URL: httpUrl.optional(),
     ...Object.fromEntries(PARTS.map((part) => [urlSettingOf(part), httpUrl.optional()])),
 });

@@ -1,15 +1,19 @@
-import { Decimal, NAIRA, plain, toNairaText } from './amounts.js';
+import { Decimal, NAIRA, isMoreThan, plain, roundedDown, toNairaText } from './amounts.js';
 
 // Formatted from strings: Hermes's Intl.NumberFormat cannot take an exact large number.
-function grouped(decimal) {
+export function grouped(decimal) {
     const [whole, fraction] = decimal.split('.');
     const digits = whole.replace(/\B(?=(\d{3})+$)/g, ',');
-    return fraction ? `${digits}.${fraction}` : digits;
+    return fraction === undefined ? digits : `${digits}.${fraction}`;
 }
 
 /** '₦5,000', or '₦882,067.50' when there are kobo. */
 export function formatNaira(kobo) {
     return `${kobo < 0 ? '-' : ''}₦${grouped(toNairaText(Math.abs(kobo)))}`;
+}
+
+export function formatDollars(cents) {
+    return `$${grouped(toNairaText(cents))}`;
 }
 
 /** A rate in naira per coin, to the nearest kobo. */
@@ -20,6 +24,18 @@ export function formatRate(rateNgn) {
 /** '1,250.75 USDT', with every digit that the amount has. */
 export function formatCrypto(amount, assetCode) {
     return `${grouped(plain(amount))} ${assetCode}`;
+}
+
+const SHOWN_DECIMALS = 8;
+
+/** An amount as screens show it: cut to 8 decimals, and never rounded up. */
+export const shortCrypto = (amount) => roundedDown(amount, SHOWN_DECIMALS);
+
+export function formatShortCrypto(amount, assetCode) {
+    const short = shortCrypto(amount);
+    return short === '0' && isMoreThan(amount, 0)
+        ? `<0.00000001 ${assetCode}`
+        : formatCrypto(short, assetCode);
 }
 
 /** An amount of any currency of the ledger, which counts naira in kobo. */

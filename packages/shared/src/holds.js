@@ -1,3 +1,4 @@
+import { formatNaira } from './format.js';
 import { formatLagosTime, nextMinute } from './lagosTime.js';
 import { Refusal } from './refusal.js';
 
@@ -29,5 +30,12 @@ export function payoutRefusal(kobo, mostPayableKobo) {
     return new Refusal(
         'SERVICE_UNAVAILABLE',
         `We cannot pay ${what} just now. The fault is ours, and your money is safe. Try again later.`,
+    );
+}
+
+export function amountChangedRefusal(nairaKobo) {
+    return new Refusal(
+        'AMOUNT_CHANGED',
+        `The amount is now ${formatNaira(nairaKobo)}. Nothing was sent. Check it, and confirm again.`,
     );
 }

@@ -22,8 +22,8 @@ export function found(value, what) {
     return value;
 }
 
-export function signedOut() {
-    return new Refusal('UNAUTHENTICATED', 'Please sign in again.');
+export function signedOut(reason = 'Please sign in again.') {
+    return new Refusal('UNAUTHENTICATED', reason);
 }
 
 /** What a zod schema makes of `input`, or an INVALID_INPUT refusal that names each field at fault. */

@@ -1,4 +1,4 @@
-import { formatCrypto, formatNaira } from './format.js';
+import { formatNaira, formatShortCrypto } from './format.js';
 
 export const TRANSACTION_STATUSES = ['pending', 'completed', 'failed', 'reversed'];
 
@@ -11,5 +11,5 @@ export function reversalTitle({ type }) {
 
 /** What an outward transaction took from the wallet, which is what a reversal gives back. */
 export function formatDebit({ type, cryptoAmount, assetCode, nairaKobo }) {
-    return type === 'sell' ? formatCrypto(cryptoAmount, assetCode) : formatNaira(nairaKobo);
+    return type === 'sell' ? formatShortCrypto(cryptoAmount, assetCode) : formatNaira(nairaKobo);
 }

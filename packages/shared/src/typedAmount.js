@@ -35,33 +35,41 @@ function parseDecimal(typed, unit, pick) {
     return parsed.value === '0' ? { error: 'Enter an amount above zero.' } : parsed;
 }
 
-function parseNairaDecimal(typed) {
-    const unit = /^\s*(₦|NGN|N|#)|(NGN|naira)\s*$/gi;
+const NAIRA = { unit: /^\s*(₦|NGN|N|#)|(NGN|naira)\s*$/gi, name: 'Naira' };
+const DOLLARS = { unit: /^\s*(USD|(US)?\$)|(USD|dollars?|\$)\s*$/gi, name: 'A dollar amount' };
+
+function parseCurrency(typed, { unit, name }) {
     return parseDecimal(typed, unit, (text, [small, large]) =>
         text.includes(',')
             ? { value: large }
-            : { error: `Naira has two decimals. Type ${small} or ${large}, whichever you mean.` },
+            : { error: `${name} has two decimals. Type ${small} or ${large}, whichever you mean.` },
     );
 }
 
-const isTooMuchNaira = (naira) => Decimal(naira).times(100).gt(MAX_KOBO);
+const isTooMuch = (amount) => Decimal(amount).times(100).gt(MAX_KOBO);
+
+function parseHundredths(typed, currency) {
+    const parsed = parseCurrency(typed, currency);
+    if (parsed.error) return parsed;
+    if (decimalPlaces(parsed.value) > 2)
+        return { error: `${currency.name} has at most two decimals.` };
+    return isTooMuch(parsed.value) ? TOO_LARGE : { value: toKobo(parsed.value) };
+}
 
 /** Naira as typed or pasted, to kobo. */
-export function parseNaira(typed) {
-    const parsed = parseNairaDecimal(typed);
-    if (parsed.error) return parsed;
-    if (decimalPlaces(parsed.value) > 2) return { error: 'Naira has at most two decimals.' };
-    return isTooMuchNaira(parsed.value) ? TOO_LARGE : { value: toKobo(parsed.value) };
-}
+export const parseNaira = (typed) => parseHundredths(typed, NAIRA);
+
+/** Dollars as typed or pasted, to cents. */
+export const parseDollars = (typed) => parseHundredths(typed, DOLLARS);
 
 /** A rate in naira as typed or pasted, to a decimal string. It may be finer than a kobo. */
 export function parseNairaRate(typed, decimals) {
-    const parsed = parseNairaDecimal(typed);
+    const parsed = parseCurrency(typed, NAIRA);
     if (parsed.error) return parsed;
     if (decimalPlaces(parsed.value) > decimals) {
         return { error: `A rate has at most ${decimals} decimals.` };
     }
-    return isTooMuchNaira(parsed.value) ? TOO_LARGE : parsed;
+    return isTooMuch(parsed.value) ? TOO_LARGE : parsed;
 }
 
 /** An amount of `{code, decimals}` as typed or pasted, to a decimal string. */

@@ -39,8 +39,11 @@ const ENDINGS = {
     failed: {
         from: ['pending', 'completed'],
         doubt: doubtAboutFailing,
-        end: async (trx, rail, transaction, at) =>
-            reversal(rail, transaction, at, { entries: await reversalOf(trx, transaction.id) }),
+        end: async (trx, rail, transaction, at, user) =>
+            reversal(rail, transaction, at, {
+                entries: await reversalOf(trx, transaction.id),
+                user,
+            }),
     },
 };
 
@@ -69,7 +72,7 @@ export async function resolve(ctx, actor, { reference, outcome, reason, ...extra
     const said = await askRails(ctx, seen).catch(() => undefined);
 
     await audited(ctx, actor, async (trx, at) => {
-        const { id: userId } = await lockUser(trx, seen.userId);
+        const user = await lockUser(trx, seen.userId);
         const transaction = await findTransaction(trx, { reference });
         if (!from.includes(transaction.status))
             throw new SetupError(`${reference} is already ${transaction.status}.`);
@@ -81,8 +84,9 @@ export async function resolve(ctx, actor, { reference, outcome, reason, ...extra
             rail,
             withExtras(transaction, at, { ...said, ...extras }),
             at,
+            user,
         );
         await record(trx, at, saveTransaction(ended), changes);
-        return { action: `resolved ${reference} as ${outcome}`, userId, detail: reason };
+        return { action: `resolved ${reference} as ${outcome}`, userId: user.id, detail: reason };
     });
 }

@@ -1,3 +1,11 @@
+import { SECOND } from '@crypto-naira/service/time';
+import { z } from 'zod';
+
+const MAX_WAIT_SECONDS = 10;
+
+export const waitField = z.coerce.number().min(0).default(0);
+export const waitMsOf = (seconds) => Math.min(seconds, MAX_WAIT_SECONDS) * SECOND;
+
 /**
  * Gives what `read()` gives, once `isDone` with it or `waitMs` have passed. It reads again at each
  * signal of `topic`, and keeps no connection in between.

@@ -6,7 +6,7 @@ import { identifyAgent, requireAgent } from '../features/console/agents.js';
 import { consoleRoutes } from '../features/console/routes.js';
 import { healthRoute } from '../features/health/routes.js';
 import { railsEventRoute } from '../features/incoming/routes.js';
-import { payPageRoute } from '../features/requests/routes.js';
+import { payPageRoutes } from '../features/requests/payPage.js';
 import { replyWithError } from './errors.js';
 import { logRequests } from './logRequests.js';
 import { mountRoutes } from './mountRoutes.js';
@@ -57,7 +57,7 @@ export function createApp(ctx) {
         countRequest,
         checkAccess: requireAgent,
     });
-    mount('/pay/api', [payPageRoute], { countRequest });
+    mount('/pay/api', payPageRoutes, { countRequest });
     app.use(['/api', '/console/api', '/pay/api'], noSuchRoute);
     app.use(pages(settings), noSuchRoute);
     app.use(replyWithError(log));

@@ -24,7 +24,7 @@ export function serveBuild(folder) {
 export function pages({ mode }) {
     const router = express.Router();
     router.use('/web', serveBuild(WEB_BUILD));
-    router.get(['/console{/*rest}', '/pay/:shareCode'], (_req, res) => {
+    router.get(['/console{/*rest}', '/pay{/*rest}'], (_req, res) => {
         res.set('X-Robots-Tag', 'noindex').sendFile('index.html', { root: WEB_BUILD }, (error) => {
             if (error && !res.headersSent)
                 res.status(503).type('text').send('Run npm run build first.');

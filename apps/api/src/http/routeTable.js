@@ -1,9 +1,13 @@
 import { authRoutes } from '../features/auth/routes.js';
 import { bankRoutes } from '../features/banks/routes.js';
 import { billRoutes } from '../features/bills/routes.js';
+import { closingRoutes } from '../features/closing/routes.js';
 import { notificationRoutes } from '../features/notifications/routes.js';
+import { overviewRoutes } from '../features/overview/routes.js';
+import { payeeRoutes } from '../features/payees/routes.js';
 import { priceRoutes } from '../features/prices/routes.js';
 import { requestRoutes } from '../features/requests/routes.js';
+import { statementRoutes } from '../features/statements/routes.js';
 import { supportRoutes } from '../features/support/routes.js';
 import { tradeRoutes } from '../features/trades/routes.js';
 import { transactionRoutes } from '../features/transactions/routes.js';
@@ -15,12 +19,16 @@ export const appRoutes = [
     ...tradeRoutes,
     ...transactionRoutes,
     ...priceRoutes,
-    ...walletRoutes,
     ...notificationRoutes,
+    ...overviewRoutes,
+    ...walletRoutes,
     ...bankRoutes,
     ...authRoutes,
     ...userRoutes,
     ...requestRoutes,
     ...billRoutes,
     ...supportRoutes,
+    ...payeeRoutes,
+    ...statementRoutes,
+    ...closingRoutes,
 ];

@@ -1,5 +1,7 @@
 import { DAY, plus } from '@crypto-naira/service/time';
 import { sql } from 'kysely';
+import { KEY_LIFE_MS } from '../db/makeOnce.js';
+import { IDLE_LIFE_MS } from '../features/auth/signIns.js';
 import { RELEASED_FOR_MS } from '../features/users/usernames.js';
 
 // Table, its time column, and how long after that time a row is kept. None is a money record.
@@ -10,6 +12,8 @@ const LEFTOVERS = [
     ['agentSessions', 'expiresAt', 0],
     ['refreshTokens', 'createdAt', 31 * DAY],
     ['releasedUsernames', 'releasedAt', RELEASED_FOR_MS],
+    ['endedSignIns', 'endedAt', IDLE_LIFE_MS],
+    ['idempotencyKeys', 'createdAt', KEY_LIFE_MS],
     ['railsEvents', 'receivedAt', 90 * DAY],
 ];
 

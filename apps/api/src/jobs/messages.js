@@ -8,6 +8,7 @@ import {
     putOffMessage,
     removeMessage,
 } from '../features/notifications/unsentMessages.js';
+import { contactOf } from '../features/users/queries.js';
 
 /*
  * A closed app hears nothing, so a notification that is recorded with a `message` also goes by SMS
@@ -70,7 +71,8 @@ export async function sendQueuedMessages(ctx) {
         const batch = await claimMessages(ctx.db, ctx.now(), BATCH_SIZE);
         const going = [];
         for (const message of batch) {
-            if (await isWithinLimits(ctx, message)) going.push(message);
+            // A closed account has no contact.
+            if (contactOf(message) && (await isWithinLimits(ctx, message))) going.push(message);
             else await removeMessage(ctx.db, message.id);
         }
         const results = await Promise.all(going.map((message) => deliver(ctx, message)));

@@ -1,5 +1,6 @@
 import { notify } from '../db/notify.js';
 import { HOUSE, move, post, posting } from '../ledger/postings.js';
+import { forfeit } from './forfeit.js';
 import { advanced, netKobo } from './transactions.js';
 
 // The ways that a payment on a rail ends. Each gives the `ended` row, which its caller saves, and
@@ -11,14 +12,19 @@ export function completion(rail, transaction, at) {
     return { ended, changes: [post(paid), notify(rail.notices.paid(ended))] };
 }
 
-/** `entries` are those of reversalOf. */
-export function reversal(rail, transaction, at, { entries, ...fields }) {
+/** `entries` are those of reversalOf. A closed account keeps nothing that comes back. */
+export function reversal(rail, transaction, at, { entries, user, ...fields }) {
     const statuses = transaction.status === 'pending' ? ['failed', 'reversed'] : ['reversed'];
     const ended = advanced(transaction, at, statuses, {
         failureReason: rail.reasons.failed,
         ...fields,
     });
-    return { ended, changes: [post(entries), notify(rail.notices.reversed(ended))] };
+    const sequel = user.closedAt
+        ? entries
+              .filter(({ userId }) => userId)
+              .map((refund) => forfeit(at, refund, { isOwed: true }))
+        : notify(rail.notices.reversed(ended));
+    return { ended, changes: [post(entries), sequel] };
 }
 
 /** The row with the session id and the token that the rails, or an operator, gave for it. */

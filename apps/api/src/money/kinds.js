@@ -8,7 +8,7 @@
  *   prepare   optional; (ctx, userId, input) => facts to look up first, outside the database
  *             transaction. A `facts.otherUser` is locked together with the user.
  *   reads     optional; what to read under the lock: see db/readings.js. They are given the input's
- *             fields and `userId`.
+ *             fields, `userId` and `otherUserId`.
  *   plan      ({input, facts, user, pauses, now, create, ...reads}) => `{transactions, postings,
  *             changes?}`, or throws a Refusal. `create(fields)` makes the user's own transaction,
  *             which comes first. `changes` are any other writes: see db/changes.js.

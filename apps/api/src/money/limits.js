@@ -12,8 +12,17 @@ export function limitsQuery(db, userId, dayStart) {
         .where('createdAt', '>=', dayStart)
         .where('createdAt', '<', sql`${dayStart}::timestamptz + interval '24 hours'`)
         .where(sql`listing = 'shown' and kind is not null and status in ('pending', 'completed')`);
+    const withInherited = (own, inherited) =>
+        sql`${sql.ref(own)} + case when inherited_day = ${dayStart} then ${sql.ref(inherited)} else 0 end`.as(
+            own,
+        );
     return db
-        .selectFrom(['limits', today.as('today')])
-        .select(['tier', 'perTxKobo', 'dailyKobo', 'usedTodayKobo', 'billsTodayKobo'])
-        .where('tier', '=', db.selectFrom('users').select('tier').where('id', '=', userId));
+        .selectFrom([today.as('today'), 'users'])
+        .innerJoin('limits', 'limits.tier', 'users.tier')
+        .select(['users.tier', 'perTxKobo', 'dailyKobo'])
+        .select([
+            withInherited('usedTodayKobo', 'inheritedKobo'),
+            withInherited('billsTodayKobo', 'inheritedBillsKobo'),
+        ])
+        .where('id', '=', userId);
 }

@@ -82,14 +82,14 @@ export async function applyAnswer(ctx, job, answer) {
     const transition = await transitionFor(check);
     const { id, turn, userId } = job;
 
-    function changesFor({ stored }, now) {
+    function changesFor({ stored, user }, now) {
         if (!answer.status)
             return checkLater({ id, turn, dueAt: plus(now, answer.retryAfterMs ?? RETRY_MS) });
         // If another check changed it first, which answer is the newer is unknown. So ask again.
         if (stored.version !== job.version) return promptCheck(check.rail, job);
         const sentAt = job.sentAt ?? (answer.status === 'unknown' ? null : answer.askedAt);
         const heard = withExtras({ ...job, sentAt }, now, answer);
-        const { ended = heard, changes } = transition(heard, now);
+        const { ended = heard, changes } = transition(heard, now, user);
         const isNews =
             changes ||
             sentAt !== job.sentAt ||
@@ -99,6 +99,8 @@ export async function applyAnswer(ctx, job, answer) {
     }
 
     versionReading ??= composeReading(ctx.db, 'version', {
+        user: (db, given) =>
+            db.selectFrom('users').select(['id', 'closedAt']).where('id', '=', given('userId')),
         stored: (db, given) =>
             db
                 .selectFrom('transactions')
@@ -108,7 +110,7 @@ export async function applyAnswer(ctx, job, answer) {
     await ctx.inBatch({
         userIds: [userId],
         reading: versionReading,
-        input: () => ({ id }),
+        input: () => ({ id, userId }),
         decide: (state, now) => ({ changes: changesFor(state, now) }),
     });
 }

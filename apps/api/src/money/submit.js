@@ -116,7 +116,14 @@ export async function submit(
     const { original, refusal, transaction } = await ctx.inBatch({
         userIds: facts.otherUser ? [userId, facts.otherUser.id] : [userId],
         reading: readingOf(ctx.db, kind),
-        input: (now) => ({ ...input, userId, signInId, key, dayStart: lagosDayStart(now) }),
+        input: (now) => ({
+            ...input,
+            userId,
+            signInId,
+            key,
+            otherUserId: facts.otherUser?.id,
+            dayStart: lagosDayStart(now),
+        }),
         decide,
     });
     if (refusal) throw (await kind.explain?.(ctx, userId, refusal)) ?? refusal;

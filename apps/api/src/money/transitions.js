@@ -8,7 +8,7 @@ import { freeze } from './freezes.js';
 import { netKobo } from './transactions.js';
 
 // The one state machine for payments on a rail: our status, then what the rails say. A transition
-// may look things up, and gives `(transaction, at) => {ended?, changes}` to run under the user's lock.
+// may look things up, and gives `(transaction, at, user) => {ended?, changes}` to run under the user's lock.
 
 const OUR_FAULT = 'We could not pay out just now. The fault is ours, not yours or the receiver’s.';
 
@@ -22,7 +22,7 @@ async function reverse({ ctx, rail, job, answer }) {
         ? { failureReason: OUR_FAULT, details: { isOurFault } }
         : { failureReason: answer.reason || rail.reasons[answer.status] };
     const entries = await reversalOf(ctx.db, job.id);
-    return (transaction, at) => reversal(rail, transaction, at, { entries, ...fields });
+    return (transaction, at, user) => reversal(rail, transaction, at, { entries, user, ...fields });
 }
 
 async function announceArrival({ rail, job }) {

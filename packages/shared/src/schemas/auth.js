@@ -36,3 +36,4 @@ export const setPinSchema = z.object({ pin });
 export const changePinSchema = z.object({ oldPin: pin, newPin: pin });
 export const forgottenPinSchema = z.object({ password, code: oneTimeCode, pin });
 export const profileSchema = z.object({ username: typed(parseUsername, 'Choose a username.') });
+export const changePasswordSchema = z.object({ password, newPassword });

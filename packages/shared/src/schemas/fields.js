@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { CRYPTO_DIGITS, MAX_KOBO, plain } from '../amounts.js';
-import { parseNaira } from '../typedAmount.js';
+import { parseDollars, parseNaira } from '../typedAmount.js';
 import { parseAccountNumber, withoutSeparators } from '../typedText.js';
 
 // Control characters and halves of surrogate pairs cannot be stored or shown.
@@ -54,6 +54,16 @@ export const kobo = z
 /** A form's naira field: text in, kobo out. */
 export const typedNaira = typed(parseNaira, 'Enter an amount.');
 
+const CENTS_RULE = 'Give the amount in whole cents.';
+
+export const usdCents = z
+    .number({ message: CENTS_RULE })
+    .int(CENTS_RULE)
+    .min(100, 'Ask for at least $1.')
+    .max(50_000_000, 'Ask for at most $500,000.');
+
+export const typedDollars = typed(parseDollars, 'Enter an amount.').pipe(usdCents);
+
 export const cryptoAmount = z
     .string({ message: 'Give the amount as a decimal string, such as "0.01".' })
     .regex(
@@ -79,3 +89,4 @@ export const newPassword = string('Choose a password.').refine(
 export const bankCode = code('Choose a bank.');
 export const accountNumber = typed(parseAccountNumber, 'Enter the 10-digit account number.');
 export const note = optionalText(140);
+export const networkField = code('Choose a network.').toLowerCase();

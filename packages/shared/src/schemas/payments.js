@@ -3,6 +3,7 @@ import { BILL_CATEGORIES, PHONE_CATEGORIES } from '../bills.js';
 import { parseHandle, parseNigerianPhone } from '../typedContact.js';
 import { parseCustomerNumber } from '../typedText.js';
 import * as field from './fields.js';
+import { date } from './period.js';
 
 const handle = field.typed(parseHandle, 'Enter a username or phone number.');
 
@@ -28,18 +29,29 @@ export const bankTransferSchema = z.object({
 export const requestFields = z.object({
     payer: handle.optional(),
     payerLabel: field.optionalText(100),
-    nairaKobo: field.kobo,
+    nairaKobo: field.kobo.optional(),
+    usdCents: field.usdCents.optional(),
     description: field.requiredText('Say what the money is for.', 140),
-    dueDate: z.string({ message: 'Choose a date.' }).date('Give the date as YYYY-MM-DD.').nullish(),
+    dueDate: date.nullish(),
 });
 
-export const requestSchema = requestFields.refine(({ payer, payerLabel }) => payer || payerLabel, {
-    path: ['payer'],
-    message: 'Say who should pay.',
-});
+export const requestSchema = requestFields
+    .refine(({ payer, payerLabel }) => payer || payerLabel, {
+        path: ['payer'],
+        message: 'Say who should pay.',
+    })
+    .refine(({ nairaKobo, usdCents }) => !nairaKobo !== !usdCents, {
+        path: ['nairaKobo'],
+        message: 'Give exactly one of nairaKobo and usdCents.',
+    })
+    .refine(({ payer, usdCents }) => !(payer && usdCents), {
+        path: ['usdCents'],
+        message: 'Only an outside payer can be asked for dollars.',
+    });
 
 export const requestPaymentSchema = z.object({
     requestId: field.id('Choose a request.'),
+    nairaKobo: field.kobo.optional().describe('What the payer saw was left to pay'),
     pin: field.pin,
 });
 

@@ -17,4 +17,6 @@ export function readableSize({ width, height }) {
 }
 
 export const messageSchema = z.object({ text: requiredText('Write a message.', 4000) });
-export const ticketSchema = messageSchema.extend({ transactionRef: optionalText(64) });
+/** A user may send a photo alone. */
+export const userMessageSchema = z.object({ text: optionalText(4000) });
+export const ticketSchema = userMessageSchema.extend({ transactionRef: optionalText(64) });

@@ -3,6 +3,7 @@ import { HOUR, MINUTE } from '@crypto-naira/service/time';
 import { Refusal } from '@crypto-naira/shared/refusal';
 import { hash, verify } from '@node-rs/argon2';
 import { spendTry } from '../../db/throttles.js';
+import { findUser } from '../users/queries.js';
 
 const QUARTER_HOUR = 15 * MINUTE;
 
@@ -47,4 +48,17 @@ export async function provePassword(ctx, { passwordHash, password, throttles, wr
         : await hashPassword(password).then(() => false);
     if (!isRight) throw new Refusal('WRONG_PASSWORD', wrongMessage);
     await takeBack();
+}
+
+/** For a user who is signed in. Returns their row. */
+export async function proveOwnPassword(ctx, userId, password) {
+    const user = await findUser(ctx.db, { id: userId });
+    const { passwordHash } = user;
+    await provePassword(ctx, {
+        passwordHash,
+        password,
+        throttles: knownDeviceThrottles(userId),
+        wrongMessage: 'That password is wrong.',
+    });
+    return user;
 }

@@ -10,9 +10,10 @@ import { checkPin, hashPin } from '../../money/pin.js';
 import { changedNotice } from '../../money/securityNotices.js';
 import { contactOf, findUser, updateUser, userView } from '../users/queries.js';
 import { proveCode } from './codes.js';
+import { endSignIns, otherThan } from './devices.js';
 import { checkNewPin } from './guessable.js';
-import { knownDeviceThrottles, provePassword } from './passwords.js';
-import { endOtherSignIns, issueTokens } from './signIns.js';
+import { proveOwnPassword } from './passwords.js';
+import { issueTokens } from './signIns.js';
 
 /** Each change sends an SMS at our cost. */
 const CHANGES_PER_DAY = 10;
@@ -40,22 +41,34 @@ export function setFirstPin(ctx, { userId, signInId }, pin) {
     });
 }
 
+export function spendChange(ctx, userId, secret) {
+    return spendTry(
+        ctx,
+        [{ key: `${secret} change ${userId}`, limit: CHANGES_PER_DAY, windowMs: DAY }],
+        `A ${secret} can be changed ${CHANGES_PER_DAY} times a day. Try again tomorrow, or reset it.`,
+    );
+}
+
+/** Runs `work(trx, at, user)` under the user's lock if the PIN is right. A wrong one counts as a try. */
+export async function withPin(ctx, userId, pin, work) {
+    const { refusal, result } = await withUser(ctx, userId, async (trx, at, user) => {
+        const checked = checkPin(user, pin, ctx.settings.pinPepper, at);
+        await record(trx, at, checked.changes);
+        return checked.refusal ? checked : { result: await work?.(trx, at, user) };
+    });
+    if (refusal) throw refusal;
+    return result;
+}
+
 export async function changePin(ctx, userId, { oldPin, newPin }) {
     checkNewPin(ctx.settings, newPin, 'newPin');
-    const takeBack = await spendTry(
-        ctx,
-        [{ key: `PIN change ${userId}`, limit: CHANGES_PER_DAY, windowMs: DAY }],
-        `A PIN can be changed ${CHANGES_PER_DAY} times a day. Try again tomorrow, or reset it.`,
+    const takeBack = await spendChange(ctx, userId, 'PIN');
+    await withPin(ctx, userId, oldPin, (trx) => replacePin(ctx, trx, userId, newPin)).catch(
+        async (error) => {
+            await takeBack();
+            throw error;
+        },
     );
-    const refused = await withUser(ctx, userId, async (trx, at, user) => {
-        const { refusal, changes } = checkPin(user, oldPin, ctx.settings.pinPepper, at);
-        await record(trx, at, changes);
-        if (!refusal) await replacePin(ctx, trx, userId, newPin);
-        return refusal;
-    });
-    if (!refused) return;
-    await takeBack();
-    throw refused;
 }
 
 /** The wait after a password reset gives the owner of a stolen SIM time to reach support. */
@@ -66,21 +79,19 @@ function checkResetIsAllowed({ passwordResetAt }, now) {
     throw new Refusal('PIN_RESET_BLOCKED', message, { allowedAt });
 }
 
+export async function checkPinReset(ctx, userId, password) {
+    checkResetIsAllowed(await findUser(ctx.db, { id: userId }), ctx.now());
+    return proveOwnPassword(ctx, userId, password);
+}
+
 /** Sets a new PIN and clears the count of wrong tries. A lock stays until its time is up. */
 export async function resetPin(ctx, { userId, signInId }, { password, code, pin }, address) {
     checkNewPin(ctx.settings, pin);
-    const user = await findUser(ctx.db, { id: userId });
-    checkResetIsAllowed(user, ctx.now());
-    await provePassword(ctx, {
-        passwordHash: user.passwordHash,
-        password,
-        throttles: knownDeviceThrottles(userId),
-        wrongMessage: 'That password is wrong.',
-    });
+    const user = await checkPinReset(ctx, userId, password);
     await proveCode(ctx, { contact: contactOf(user), code, purpose: 'reset_pin' }, { address });
-    return withUser(ctx, userId, async (trx) => {
+    return withUser(ctx, userId, async (trx, at) => {
         const saved = await replacePin(ctx, trx, userId, pin);
-        await endOtherSignIns(trx, userId, signInId);
+        await endSignIns(trx, at, { userId, why: 'pinReset' }, otherThan(signInId));
         return userView(saved);
     });
 }

@@ -1,11 +1,24 @@
 import * as schemas from '@crypto-naira/shared/schemas/auth';
-import { object, text } from '@crypto-naira/shared/schemas/replyFields';
+import { optionalText } from '@crypto-naira/shared/schemas/fields';
+import { id, list, object, text, time } from '@crypto-naira/shared/schemas/replyFields';
+import { z } from 'zod';
+import { userView } from '../users/queries.js';
 import { User } from '../users/userReply.js';
-import { knownDeviceOf, logIn, register, resetPassword } from './accounts.js';
+import { changePassword, knownDeviceOf, logIn, register, resetPassword } from './accounts.js';
 import { proveCode, sendCode } from './codes.js';
-import { changePin, resetPin, setFirstPin } from './pins.js';
+import { listDevices, signOutDevice } from './devices.js';
+import { changePin, checkPinReset, resetPin, setFirstPin, withPin } from './pins.js';
 import { Session } from './sessionReply.js';
 import { endSignIn, refreshSignIn } from './signIns.js';
+
+const signingIn = (act) => ({
+    headers: z.object({
+        'device-name': optionalText(60).describe('What GET /devices calls this one'),
+    }),
+    reply: Session,
+    handle: (ctx, { body, headers, address }) =>
+        act(ctx, body, { address: address(), deviceName: headers['device-name'] }),
+});
 
 const waysIn = [
     {
@@ -29,16 +42,14 @@ const waysIn = [
         path: '/auth/register',
         summary: 'Create an account',
         body: schemas.registerSchema,
-        reply: Session,
-        handle: (ctx, { body, address }) => register(ctx, body, address()),
+        ...signingIn(register),
     },
     {
         path: '/auth/login',
         summary: 'Sign in',
         callerOf: knownDeviceOf,
         body: schemas.signInSchema,
-        reply: Session,
-        handle: (ctx, { body, address }) => logIn(ctx, body, address()),
+        ...signingIn(logIn),
     },
     {
         path: '/auth/refresh',
@@ -59,12 +70,52 @@ const waysIn = [
         path: '/auth/password/reset',
         summary: 'Set a forgotten password with a code, and sign out other devices',
         body: schemas.forgottenPasswordSchema,
-        reply: Session,
-        handle: (ctx, { body, address }) => resetPassword(ctx, body, address()),
+        ...signingIn(resetPassword),
     },
 ];
 
-const pinRoutes = [
+const Device = object({
+    id,
+    name: text,
+    current: z.boolean(),
+    createdAt: time.nullable(),
+    lastSeenAt: time,
+});
+
+const signedIn = [
+    {
+        method: 'get',
+        path: '/devices',
+        summary: 'List the devices that are signed in',
+        reply: list('devices', Device),
+        handle: async ({ db, now }, { auth }) => ({ devices: await listDevices(db, auth, now()) }),
+    },
+    {
+        method: 'delete',
+        path: '/devices/:id',
+        summary: 'Sign a device out',
+        handle: (ctx, { auth, params }) => signOutDevice(ctx, auth.userId, params.id),
+    },
+    {
+        path: '/auth/password/change',
+        summary: 'Change the password, and sign out other devices',
+        body: schemas.changePasswordSchema,
+        handle: (ctx, { auth, body }) => changePassword(ctx, auth, body),
+    },
+    {
+        path: '/auth/pin/check',
+        summary: 'Check the PIN; a wrong one counts as a try',
+        body: schemas.setPinSchema,
+        handle: (ctx, { auth, body }) => withPin(ctx, auth.userId, body.pin),
+    },
+    {
+        path: '/auth/pin/reset/check',
+        summary: 'Check that the PIN can be reset now with this password',
+        body: schemas.forgottenPinSchema.pick({ password: true }),
+        reply: User,
+        handle: (ctx, { auth, body }) =>
+            checkPinReset(ctx, auth.userId, body.password).then(userView),
+    },
     {
         path: '/auth/pin',
         summary: 'Set the first PIN',
@@ -89,5 +140,5 @@ const pinRoutes = [
 
 export const authRoutes = [
     ...waysIn.map((route) => ({ method: 'post', access: 'public', ...route })),
-    ...pinRoutes.map((route) => ({ method: 'post', ...route })),
+    ...signedIn.map((route) => ({ method: 'post', ...route })),
 ];

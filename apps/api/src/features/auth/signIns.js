@@ -1,3 +1,4 @@
+import { findRow } from '@crypto-naira/service/db/findRow';
 import { digest, randomToken } from '@crypto-naira/service/secrets';
 import { DAY, plus } from '@crypto-naira/service/time';
 import { signedOut } from '@crypto-naira/shared/refusal';
@@ -6,7 +7,7 @@ import { findUser, userView } from '../users/queries.js';
 import { deviceTokenFor } from './passwords.js';
 
 /** A sign-in ends after this long without a refresh. */
-const IDLE_LIFE_MS = 30 * DAY;
+export const IDLE_LIFE_MS = 30 * DAY;
 
 /** The reply to every way of signing in. */
 export async function issueTokens(ctx, db, signIn) {
@@ -28,10 +29,15 @@ export async function issueTokens(ctx, db, signIn) {
     };
 }
 
-export async function startSignIn(ctx, db, userId) {
+export async function startSignIn(ctx, db, userId, deviceName) {
     const signIn = await db
         .insertInto('sessions')
-        .values({ userId, expiresAt: plus(ctx.now(), IDLE_LIFE_MS) })
+        .values({
+            userId,
+            deviceName,
+            createdAt: ctx.now(),
+            expiresAt: plus(ctx.now(), IDLE_LIFE_MS),
+        })
         .returningAll()
         .executeTakeFirst();
     return issueTokens(ctx, db, signIn);
@@ -59,7 +65,8 @@ export async function refreshSignIn(ctx, refreshToken) {
         await trx.updateTable('sessions').set(renewed).where('id', '=', signIn.id).execute();
         return issueTokens(ctx, trx, { ...signIn, ...renewed });
     });
-    if (!tokens) throw signedOut();
+    if (!tokens)
+        throw signedOut((await findRow(ctx.db, 'endedSignIns', { tokenHash: hash }))?.reason);
     return tokens;
 }
 
@@ -69,14 +76,6 @@ export async function endSignIn(db, refreshToken) {
         .select('sessionId')
         .where('hash', '=', digest(refreshToken));
     await db.deleteFrom('sessions').where('id', '=', owner).execute();
-}
-
-export async function endOtherSignIns(db, userId, keptId) {
-    await db
-        .deleteFrom('sessions')
-        .where('userId', '=', userId)
-        .$if(Boolean(keptId), (others) => others.where('id', '<>', keptId))
-        .execute();
 }
 
 /** `{userId, signInId}` when the request has a good access token. */

@@ -19,10 +19,16 @@ export const healthRoute = {
     path: '/health',
     access: 'public',
     summary: 'Check that the database answers within 3 seconds, and that no loop has stalled',
-    reply: object({ mode: z.enum(['live', 'sandbox']), supportContact: text }),
+    reply: object({
+        mode: z.enum(['live', 'sandbox']),
+        supportContact: text,
+        termsUrl: text.optional(),
+        privacyUrl: text.optional(),
+    }),
     async handle(ctx) {
         const trouble = await troubleOf(ctx);
         if (trouble) throw new Refusal('SERVICE_UNAVAILABLE', trouble);
-        return { mode: ctx.settings.mode, supportContact: ctx.settings.supportContact };
+        const { mode, supportContact, termsUrl, privacyUrl } = ctx.settings;
+        return { mode, supportContact, termsUrl, privacyUrl };
     },
 };

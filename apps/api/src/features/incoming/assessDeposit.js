@@ -4,6 +4,7 @@ import { formatCrypto } from '@crypto-naira/shared/format';
 import { lockUser } from '../../db/userLocks.js';
 import { balancesOf } from '../../ledger/queries.js';
 import { findMarket, worthKoboOf } from '../prices/market.js';
+import { findRequest } from '../requests/queries.js';
 import { findAddressOwner } from './destinations.js';
 import { depositKey } from './identity.js';
 import { isTaken } from './networks.js';
@@ -17,9 +18,10 @@ export function statusOfDeposit({ dropped, confirmations }, network) {
     return confirmations >= (network?.confirmations ?? 1) ? 'completed' : 'pending';
 }
 
-async function obstacleTo(trx, seen, { owner, asset, worthKobo }) {
+async function obstacleTo(trx, seen, { owner, user, asset, worthKobo }) {
     if (!asset) return OBSTACLES.unknownToken;
     if (!owner) return OBSTACLES.noOwner;
+    if (user.closedAt) return OBSTACLES.closed;
     if (owner.network !== seen.network || !(await isTaken(trx, seen)))
         return OBSTACLES.wrongNetwork;
     const balance = (await balancesOf(trx, owner.userId))[asset.code] ?? 0;
@@ -31,7 +33,7 @@ async function obstacleTo(trx, seen, { owner, asset, worthKobo }) {
 export async function assessDeposit(trx, seen) {
     const { network, address, assetCode, txid, index, amount, confirmations, contract } = seen;
     const owner = await findAddressOwner(trx, address, network);
-    if (owner) await lockUser(trx, owner.userId);
+    const user = owner && (await lockUser(trx, owner.userId));
     const asset = await findMarket(trx, assetCode);
     const rules = await findRow(trx, 'networks', { code: network });
     const worthKobo = asset && worthKoboOf(amount, asset);
@@ -44,7 +46,11 @@ export async function assessDeposit(trx, seen) {
         amount,
         status: statusOfDeposit(seen, rules),
         summary: `${formatCrypto(amount, assetCode)}${token} on ${network} to ${address} (${txid}, output ${index})`,
-        obstacle: await obstacleTo(trx, seen, { owner, asset, worthKobo }),
+        obstacle: await obstacleTo(trx, seen, { owner, user, asset, worthKobo }),
+        request:
+            owner && owner.ownerId !== owner.userId
+                ? await findRequest(trx, owner.ownerId)
+                : undefined,
         network,
         decimals: asset?.decimals,
         worthKobo,

@@ -8,7 +8,7 @@ import { HOUSE, move, walletOf } from '../../ledger/postings.js';
 import { booking } from '../../money/transactions.js';
 import { receivedNotice } from '../notifications/paymentNotices.js';
 import { findRequest } from '../requests/queries.js';
-import { afterReceiving } from '../requests/state.js';
+import { afterReceiving, updateRequest } from '../requests/state.js';
 import { isSameArrival, lockArrival } from './arrivals.js';
 import { contradictionOf } from './contradictions.js';
 import { findVirtualAccount } from './destinations.js';
@@ -16,24 +16,28 @@ import { creditKey } from './identity.js';
 import { MOST_CREDITED_KOBO, OBSTACLES } from './obstacles.js';
 import { setAside } from './setAside.js';
 
-function arrivalOf(credit, account) {
+function obstacleTo({ amountKobo }, user) {
+    if (!user) return OBSTACLES.noOwner;
+    if (user.closedAt) return OBSTACLES.closed;
+    return amountKobo > MOST_CREDITED_KOBO ? OBSTACLES.tooLarge : undefined;
+}
+
+function arrivalOf(credit, user) {
     const { amountKobo, accountNumber, sessionId, senderName } = credit;
-    const sizeObstacle = amountKobo > MOST_CREDITED_KOBO ? OBSTACLES.tooLarge : undefined;
     return {
         key: creditKey(credit),
-        userId: account?.userId ?? null,
+        userId: user?.id ?? null,
         currency: NAIRA,
         amount: amountKobo,
         status: 'completed',
         summary: `${formatNaira(amountKobo)} from ${senderName || 'an unnamed sender'} to ${accountNumber} (session ${sessionId})`,
-        obstacle: account ? sizeObstacle : OBSTACLES.noOwner,
+        obstacle: obstacleTo(credit, user),
         isListed: true,
     };
 }
 
 /** A transfer for a request is credited even if short, over or late. */
 async function creditAccount(trx, at, { userId, ownerId }, credit) {
-    await lockUser(trx, userId);
     const request = ownerId === userId ? undefined : await findRequest(trx, ownerId);
     const fields = {
         userId,
@@ -43,7 +47,11 @@ async function creditAccount(trx, at, { userId, ownerId }, credit) {
         counterparty: credit.senderName || 'a bank transfer',
         sessionId: credit.sessionId,
         sourceKey: creditKey(credit),
-        details: { requestId: request?.id, note: request?.description },
+        details: {
+            requestId: request?.id,
+            note: request?.description,
+            isPart: request && request.receivedKobo + credit.amountKobo < request.nairaKobo,
+        },
     };
     const { transaction, changes } = booking(at, fields, [
         move(HOUSE.bank, walletOf(userId), credit.amountKobo),
@@ -52,15 +60,15 @@ async function creditAccount(trx, at, { userId, ownerId }, credit) {
         trx,
         at,
         changes,
-        request && afterReceiving(request, transaction, at),
+        request && updateRequest(afterReceiving(request, transaction, at)),
         notify(receivedNotice(transaction)),
     );
 }
 
 export async function receiveCredit(trx, at, credit) {
     const account = await findVirtualAccount(trx, credit.accountNumber);
-    const arrival = arrivalOf(credit, account);
-    const { transaction, aside } = await lockArrival(trx, arrival.key);
+    const { transaction, aside } = await lockArrival(trx, creditKey(credit));
+    const arrival = arrivalOf(credit, account && (await lockUser(trx, account.userId)));
     if (transaction) {
         const item = contradictionOf(transaction, arrival, 'shares its session id with another');
         if (!isSameArrival(transaction, arrival)) await record(trx, at, flagForSupport(item));

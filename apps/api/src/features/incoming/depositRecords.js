@@ -1,5 +1,5 @@
 import { CRYPTO_DIGITS, roundedDown } from '@crypto-naira/shared/amounts';
-import { formatCrypto } from '@crypto-naira/shared/format';
+import { formatShortCrypto } from '@crypto-naira/shared/format';
 import { sql } from 'kysely';
 import { record } from '../../db/changes.js';
 import { notify } from '../../db/notify.js';
@@ -10,10 +10,12 @@ import {
     newTransaction,
     saveTransaction,
 } from '../../money/transactions.js';
+import { afterReceiving, updateRequest } from '../requests/state.js';
 
 // The owner's transaction for a deposit that can be credited.
 
-export async function openDeposit(trx, at, { key, userId, currency, amount, decimals, worthKobo }) {
+export async function openDeposit(trx, at, arrival) {
+    const { key, userId, currency, amount, decimals, worthKobo, request } = arrival;
     const deposit = newTransaction(at, {
         userId,
         type: 'deposit_crypto',
@@ -22,6 +24,7 @@ export async function openDeposit(trx, at, { key, userId, currency, amount, deci
         assetCode: currency,
         cryptoAmount: roundedDown(amount, decimals),
         nairaKobo: worthKobo ?? 0,
+        counterparty: request?.payerLabel,
         sourceKey: key,
         details: { reportedAmount: amount },
     });
@@ -48,14 +51,15 @@ function creditOf({ id, userId, assetCode, cryptoAmount }, reportedAmount) {
 }
 
 function noticesOf(deposit, worthKobo) {
-    const { id, userId, status, listing, cryptoAmount, assetCode, reference, details } = deposit;
+    const { id, userId, status, listing, cryptoAmount, assetCode, reference } = deposit;
+    const { counterparty, details } = deposit;
     if (listing !== 'shown' || !details.wasMined) return [];
-    const amount = formatCrypto(cryptoAmount, assetCode);
+    const amount = formatShortCrypto(cryptoAmount, assetCode);
     const words =
         status === 'completed'
             ? {
                   title: `${assetCode} received`,
-                  body: `${amount} is in your wallet.`,
+                  body: `${amount}${counterparty ? ` from ${counterparty}` : ''} is in your wallet.`,
                   message: {
                       kind: 'incoming',
                       worthKobo,
@@ -84,7 +88,7 @@ async function hideReplaced(trx, userId) {
 
 /** Takes an uncredited deposit to where its latest report puts it. */
 export async function followDeposit(trx, at, deposit, arrival) {
-    const { status, progress, isSpam } = arrival;
+    const { status, progress, isSpam, request } = arrival;
     const earlier = deposit.details.deposit;
     const hasMoved = status !== deposit.status;
     const updated = advanced(deposit, at, hasMoved ? [status] : [], {
@@ -92,19 +96,22 @@ export async function followDeposit(trx, at, deposit, arrival) {
         failureReason: status === 'failed' ? 'The network dropped this deposit.' : null,
         details: {
             deposit: progress,
+            requestId: request?.id,
+            note: request?.description,
             wasMined:
                 deposit.details.wasMined ||
                 earlier?.confirmations > 0 ||
                 progress.confirmations > 0,
         },
     });
-    const hasEnded = hasMoved && status !== 'pending';
+    const isCredited = status === 'completed';
     await record(
         trx,
         at,
         saveTransaction(updated),
-        hasEnded && status === 'completed' && post(creditOf(updated, arrival.amount)),
-        hasEnded && noticesOf(updated, arrival.worthKobo),
+        isCredited && post(creditOf(updated, arrival.amount)),
+        isCredited && request && updateRequest(afterReceiving(request, updated, at)),
+        hasMoved && status !== 'pending' && noticesOf(updated, arrival.worthKobo),
     );
     if (!earlier || status === 'failed') await hideReplaced(trx, deposit.userId);
 }

@@ -16,7 +16,7 @@ import { setAside } from './setAside.js';
 export async function askForOwnAddress(ctx, seen) {
     const owner = await findAddressOwner(ctx.db, seen.address, seen.network);
     if (owner && owner.network !== seen.network && (await isTaken(ctx.db, seen)))
-        await depositAddress(ctx, owner.userId, seen.network);
+        await depositAddress(ctx, owner, seen.network);
 }
 
 /** Whether a report goes back on what we hold, as one that comes late would. */

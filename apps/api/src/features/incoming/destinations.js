@@ -19,9 +19,10 @@ async function findOrAsk(db, table, owner, ask) {
     return stored;
 }
 
-export function depositAddress({ db, rails }, userId, network) {
-    return findOrAsk(db, 'depositAddresses', { userId, network }, async () => {
-        const given = await rails.address(network, userId);
+/** The address of `ownerId`, a user or one of their requests. Deposits to it credit `userId`. */
+export function depositAddress({ db, rails }, { ownerId, userId }, network) {
+    return findOrAsk(db, 'depositAddresses', { ownerId, userId, network }, async () => {
+        const given = await rails.address(network, ownerId);
         return { ...given, matchKey: addressKey(given.address) };
     });
 }
@@ -42,7 +43,7 @@ export async function virtualAccount({ db, rails }, ownerId, userId) {
 export async function findAddressOwner(db, address, network) {
     const owners = await db
         .selectFrom('depositAddresses')
-        .select(['userId', 'network'])
+        .select(['ownerId', 'userId', 'network'])
         .where('matchKey', '=', addressKey(address))
         .execute();
     return owners.find((owner) => owner.network === network) ?? owners[0];

@@ -18,5 +18,6 @@ export const OBSTACLES = {
         reason: 'it is too large to credit unchecked',
         told: 'A very large amount was reported for you. Our support team will check it first.',
     },
+    closed: { reason: 'its owner has closed their account' },
     setAsideBefore: { reason: 'it was set aside before' },
 };

@@ -1,77 +1,43 @@
 import { id } from '@crypto-naira/shared/schemas/fields';
-import { count, list, nextPage, time } from '@crypto-naira/shared/schemas/replyFields';
+import { count, list, nextPage, text, time } from '@crypto-naira/shared/schemas/replyFields';
 import { z } from 'zod';
-import { pageField, readPage } from '../../db/paging.js';
+import { waitField, waitMsOf } from '../../db/holdUntil.js';
+import { pageField } from '../../db/paging.js';
 import { Notification } from './notificationReply.js';
-import { cancelMessages } from './unsentMessages.js';
+import { pollNotifications } from './poll.js';
+import { markRead } from './queries.js';
 
-/** The badge says "99+" from here on, so no more are counted. */
-const MAX_COUNTED = 100;
 const SINCE_RULE = 'Give since as an ISO 8601 time, from 1970 on.';
-
-async function countUnread(db, userId) {
-    const unread = db
-        .selectFrom('notifications')
-        .select('userId')
-        .where('userId', '=', userId)
-        .where('read', '=', false)
-        .limit(MAX_COUNTED);
-    const row = await db
-        .selectFrom(unread.as('unread'))
-        .select(db.fn.countAll().as('total'))
-        .executeTakeFirst();
-    return row.total;
-}
-
-async function listNotifications({ db, now }, userId, { since, page }) {
-    const serverTime = now();
-    const query = db
-        .selectFrom('notifications')
-        .selectAll()
-        .where('userId', '=', userId)
-        .$if(Boolean(since), (newer) => newer.where('createdAt', '>', new Date(since)));
-    const [{ rows, nextPage }, unreadCount] = await Promise.all([
-        readPage(query, 'notifications', page),
-        countUnread(db, userId),
-    ]);
-    await cancelMessages(db, rows);
-    return {
-        notifications: rows.map(({ seq, ...shown }) => shown),
-        nextPage,
-        unreadCount,
-        serverTime,
-    };
-}
-
-async function markRead(db, userId, ids) {
-    await db
-        .updateTable('notifications')
-        .set({ read: true })
-        .where('userId', '=', userId)
-        .where('read', '=', false)
-        .$if(Boolean(ids), (some) => some.where('id', 'in', ids))
-        .execute();
-}
 
 export const notificationRoutes = [
     {
         method: 'get',
         path: '/notifications',
-        summary: 'List notifications, newest first; `unreadCount` stops at 100',
+        summary:
+            'List notifications, newest first; `wait` holds the call until there is news `since` a time or `after` a cursor',
+        // The poll checks the sign-in along with many others.
+        access: 'token',
         query: z.object({
             since: z
                 .string()
                 .datetime({ offset: true, message: SINCE_RULE })
-                .refine((since) => Date.parse(since) >= 0, SINCE_RULE)
+                .refine((since) => Date.parse(since) >= 0 && since < '9999', SINCE_RULE)
                 .optional(),
+            after: z
+                .string()
+                .regex(/^\d{1,15}\.\d{1,10}$/, 'Pass the cursor of the last reply.')
+                .optional(),
+            wait: waitField,
             page: pageField,
         }),
         reply: list('notifications', Notification, {
             nextPage,
-            unreadCount: count,
+            unreadCount: count.describe('Stops at 100'),
+            cursor: text.describe('Changes with each notification, and each change to a deposit'),
             serverTime: time,
         }),
-        handle: (ctx, { auth, query }) => listNotifications(ctx, auth.userId, query),
+        handle: (ctx, { auth, query: { wait, ...asked }, res }) =>
+            pollNotifications(ctx, auth, { ...asked, waitMs: waitMsOf(wait) }, res),
     },
     {
         method: 'post',

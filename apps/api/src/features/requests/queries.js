@@ -1,5 +1,8 @@
 import { findRow } from '@crypto-naira/service/db/findRow';
+import { toKobo } from '@crypto-naira/shared/amounts';
+import { lagosDate } from '@crypto-naira/shared/lagosTime';
 import { found } from '@crypto-naira/shared/refusal';
+import { sql } from 'kysely';
 import { readPage } from '../../db/paging.js';
 import { statusOf } from './state.js';
 
@@ -8,12 +11,22 @@ function requests(db) {
         .selectFrom('paymentRequests')
         .innerJoin('users', 'users.id', 'requesterId')
         .selectAll('paymentRequests')
-        .select('fullName as requesterName');
+        .select(['fullName as requesterName', 'username as requesterUsername'])
+        .select(
+            sql`exists (
+                select from transactions where user_id = payer_user_id and kind in ('transfer_user', 'request_payment')
+                    and details->>'otherUserId' = requester_id::text)`.as('hasPaidBefore'),
+        );
 }
 
-export function requestView(ctx, { seq, ...request }) {
+export function requestView(ctx, { seq, receivedUsd, ...request }) {
     const shareUrl = `${ctx.settings.publicUrl}/pay/${request.shareCode}`;
-    return { ...request, status: statusOf(request, ctx.now()), shareUrl };
+    return {
+        ...request,
+        receivedUsdCents: request.usdCents && toKobo(receivedUsd),
+        status: statusOf(request, ctx.now()),
+        shareUrl,
+    };
 }
 
 /** A request in which the user has one of `roles`, which are its columns. */
@@ -39,4 +52,22 @@ export async function listRequests(ctx, userId, { box, page }) {
     );
     const { rows, nextPage } = await readPage(query, 'paymentRequests', page);
     return { requests: rows.map((request) => requestView(ctx, request)), nextPage };
+}
+
+export async function countWaitingRequests(db, payerUserId, now) {
+    const { total } = await db
+        .selectFrom('paymentRequests')
+        .select(db.fn.countAll().as('total'))
+        .where('payerUserId', '=', payerUserId)
+        .where(sql`status = 'open' and coalesce(due_date >= ${lagosDate(now)}, true)`)
+        .executeTakeFirst();
+    return total;
+}
+
+export function openRequestsOf(db, userId) {
+    return requests(db)
+        .where('status', '=', 'open')
+        .where((is) => is('requesterId', '=', userId).or('payerUserId', '=', userId))
+        .forNoKeyUpdate('paymentRequests')
+        .execute();
 }

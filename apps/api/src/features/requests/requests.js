@@ -1,17 +1,18 @@
-import { RailsError } from '@crypto-naira/rails/client';
 import { randomToken } from '@crypto-naira/service/secrets';
 import { DAY } from '@crypto-naira/service/time';
+import { toNairaText } from '@crypto-naira/shared/amounts';
 import { formatNaira } from '@crypto-naira/shared/format';
 import { lagosDate } from '@crypto-naira/shared/lagosTime';
-import { found, invalidField } from '@crypto-naira/shared/refusal';
+import { invalidField } from '@crypto-naira/shared/refusal';
 import { record } from '../../db/changes.js';
+import { makeOnce } from '../../db/makeOnce.js';
 import { notify } from '../../db/notify.js';
 import { spendTry } from '../../db/throttles.js';
 import { withUser } from '../../db/userLocks.js';
-import { virtualAccount } from '../incoming/destinations.js';
+import { listMarkets, pricesUnavailable, worthKoboOf } from '../prices/market.js';
 import { findOtherUser } from '../users/lookups.js';
-import { findSharedRequest, ownRequest, requestView } from './queries.js';
-import { checkOpen, statusOf, updateRequest } from './state.js';
+import { openRequestsOf, ownRequest, requestView } from './queries.js';
+import { DOLLAR_COINS, checkOpen, updateRequest } from './state.js';
 
 const REQUESTS_PER_DAY = 500;
 
@@ -19,33 +20,48 @@ function noticeTo(userId, request, title, body) {
     return userId && notify({ userId, requestId: request.id, title, body });
 }
 
-export async function createRequest(ctx, requesterId, { payer: handle, payerLabel, ...terms }) {
-    const at = ctx.now();
-    if (terms.dueDate && terms.dueDate < lagosDate(at))
-        throw invalidField('dueDate', 'The due date has passed.');
+async function worthOfDollars(db, usdCents) {
+    const markets = await listMarkets(db);
+    const priced = markets.find(({ code, priceUsd }) => priceUsd && DOLLAR_COINS.includes(code));
+    if (!priced) throw pricesUnavailable();
+    return worthKoboOf(toNairaText(usdCents), priced);
+}
+
+export async function createRequest(ctx, requesterId, input, key) {
+    const { payer: handle, payerLabel, ...terms } = input;
     const payer = handle && (await findOtherUser(ctx, requesterId, handle));
     await spendTry(
         ctx,
         [{ key: `payment requests ${requesterId}`, limit: REQUESTS_PER_DAY, windowMs: DAY }],
         `You can make ${REQUESTS_PER_DAY} requests a day. Try again tomorrow.`,
     );
-    return withUser(ctx, requesterId, async (trx) => {
-        const { id } = await trx
+
+    async function make(trx, at, { fullName, username }) {
+        if (terms.dueDate && terms.dueDate < lagosDate(at))
+            throw invalidField('dueDate', 'The due date has passed.');
+        const request = await trx
             .insertInto('paymentRequests')
             .values({
                 ...terms,
+                nairaKobo: terms.nairaKobo ?? (await worthOfDollars(trx, terms.usdCents)),
                 requesterId,
                 payerUserId: payer?.id,
                 payerLabel: payer?.fullName ?? payerLabel,
                 shareCode: randomToken(18),
                 createdAt: at,
             })
-            .returning('id')
+            .returningAll()
             .executeTakeFirst();
-        const request = await ownRequest(trx, id, requesterId);
-        const body = `${request.requesterName} asks you for ${formatNaira(request.nairaKobo)}: ${request.description}`;
+        const body = `${fullName} (@${username}) asks you for ${formatNaira(request.nairaKobo)}: ${request.description}`;
         await record(trx, at, noticeTo(payer?.id, request, 'Payment request', body));
-        return requestView(ctx, request);
+        return request.id;
+    }
+
+    return withUser(ctx, requesterId, async (trx, at, user) => {
+        const id = await makeOnce(trx, at, { userId: requesterId, key, input }, () =>
+            make(trx, at, user),
+        );
+        return requestView(ctx, await ownRequest(trx, id, requesterId));
     });
 }
 
@@ -55,36 +71,33 @@ const CLOSINGS = {
     cancelled: { by: 'requesterId', name: 'requesterName', tell: 'payerUserId' },
 };
 
+function closing(request, status) {
+    const { name, tell } = CLOSINGS[status];
+    const body = `${request[name]} ${status} the request for ${formatNaira(request.nairaKobo)}.`;
+    return [
+        updateRequest({ ...request, status }),
+        noticeTo(request[tell], request, `Request ${status}`, body),
+    ];
+}
+
 export async function closeRequest(ctx, userId, id, status) {
-    const { by, name, tell } = CLOSINGS[status];
-    const { requesterId } = await ownRequest(ctx.db, id, userId, [by]);
+    const { requesterId } = await ownRequest(ctx.db, id, userId, [CLOSINGS[status].by]);
     return withUser(ctx, requesterId, async (trx, at) => {
         const request = await ownRequest(trx, id, userId);
         checkOpen(request, at);
-        const body = `${request[name]} ${status} the request for ${formatNaira(request.nairaKobo)}.`;
-        await record(
-            trx,
-            at,
-            updateRequest({ ...request, status }),
-            noticeTo(request[tell], request, `Request ${status}`, body),
-        );
+        await record(trx, at, closing(request, status));
         return requestView(ctx, { ...request, status });
     });
 }
 
-/** What anyone with the link may see. An open request has an account, unless the rails are down. */
-export async function publicRequest(ctx, shareCode) {
-    const request = found(await findSharedRequest(ctx.db, shareCode), 'request');
-    const { id, requesterId, requesterName, nairaKobo, receivedKobo, description, dueDate } =
-        request;
-    const status = statusOf(request, ctx.now());
-    const account =
-        status === 'open'
-            ? await virtualAccount(ctx, id, requesterId).catch((error) => {
-                  if (error instanceof RailsError) return null;
-                  throw error;
-              })
-            : null;
-    const { mode } = ctx.settings;
-    return { requesterName, nairaKobo, receivedKobo, description, dueDate, status, account, mode };
+/** Cancels what a user has asked for, and declines what they were asked. */
+export async function closeOpenRequests(trx, at, userId) {
+    const open = await openRequestsOf(trx, userId);
+    await record(
+        trx,
+        at,
+        open.map((request) =>
+            closing(request, request.requesterId === userId ? 'cancelled' : 'declined'),
+        ),
+    );
 }

@@ -1,10 +1,11 @@
 import { requestSchema } from '@crypto-naira/shared/schemas/payments';
 import { list, nextPage } from '@crypto-naira/shared/schemas/replyFields';
 import { z } from 'zod';
+import { optionalKeyHeader } from '../../db/makeOnce.js';
 import { pageField } from '../../db/paging.js';
 import { listRequests, ownRequest, requestView } from './queries.js';
 import { PaymentRequest } from './requestReply.js';
-import { closeRequest, createRequest, publicRequest } from './requests.js';
+import { closeRequest, createRequest } from './requests.js';
 
 function closingRoute(verb, status, summary) {
     return {
@@ -21,9 +22,11 @@ export const requestRoutes = [
         method: 'post',
         path: '/requests',
         summary: 'Ask a user, or an outside payer, for money',
+        headers: optionalKeyHeader,
         body: requestSchema,
         reply: PaymentRequest,
-        handle: (ctx, { auth, body }) => createRequest(ctx, auth.userId, body),
+        handle: (ctx, { auth, body, headers }) =>
+            createRequest(ctx, auth.userId, body, headers['idempotency-key']),
     },
     {
         method: 'get',
@@ -44,12 +47,3 @@ export const requestRoutes = [
     closingRoute('decline', 'declined', 'Decline a request, as its payer'),
     closingRoute('cancel', 'cancelled', 'Cancel a request, as its requester'),
 ];
-
-/** The pay page's data, under /pay/api. */
-export const payPageRoute = {
-    method: 'get',
-    path: '/:shareCode',
-    access: 'public',
-    isRoutine: true,
-    handle: (ctx, { params }) => publicRequest(ctx, params.shareCode),
-};

@@ -1,7 +1,9 @@
 import { findRow } from '@crypto-naira/service/db/findRow';
+import { digest } from '@crypto-naira/service/secrets';
 import { DAY } from '@crypto-naira/service/time';
-import { found } from '@crypto-naira/shared/refusal';
+import { found, invalidField } from '@crypto-naira/shared/refusal';
 import { record } from '../../db/changes.js';
+import { makeOnce } from '../../db/makeOnce.js';
 import { notify } from '../../db/notify.js';
 import { readPage } from '../../db/paging.js';
 import { spendTry } from '../../db/throttles.js';
@@ -40,8 +42,11 @@ export async function readThread(db, where, imageBase = '/api/images') {
     return { ...ticketView(ticket), messages };
 }
 
-export async function listTickets(db, userId, page) {
-    const query = db.selectFrom('tickets').selectAll().where('userId', '=', userId);
+export async function listTickets(db, userId, { page, transactionRef } = {}) {
+    const query = db
+        .selectFrom('tickets')
+        .selectAll()
+        .where((is) => is.and({ userId, transactionRef }));
     const { rows, nextPage } = await readPage(query, 'tickets', page);
     return { tickets: rows.map(ticketView), nextPage };
 }
@@ -66,7 +71,8 @@ async function addMessage(trx, at, ticket, { sender, text, jpeg }) {
     await setTicketStatus(trx, at, ticket.id, sender === 'user' ? 'open' : 'answered');
 }
 
-async function writeAsUser(ctx, userId, { text, file }, ticketIn) {
+async function writeAsUser(ctx, userId, { text = '', file, key, ...about }, ticketIn) {
+    if (!text && !file) throw invalidField('text', 'Write a message.');
     await spendTry(
         ctx,
         [{ key: `support messages ${userId}`, limit: MESSAGES_PER_DAY, windowMs: DAY }],
@@ -74,34 +80,41 @@ async function writeAsUser(ctx, userId, { text, file }, ticketIn) {
     );
     const jpeg = file && (await cleanImage(file.buffer));
     return withUser(ctx, userId, async (trx, at) => {
-        const ticket = await ticketIn(trx, at);
-        await addMessage(trx, at, ticket, { sender: 'user', text, jpeg });
-        return readThread(trx, { id: ticket.id });
+        const input = { text, about, image: file && digest(file.buffer) };
+        const id = await makeOnce(trx, at, { userId, key, input }, async () => {
+            const ticket = await ticketIn(trx, at);
+            await addMessage(trx, at, ticket, { sender: 'user', text, jpeg });
+            return ticket.id;
+        });
+        return readThread(trx, { id });
     });
 }
 
+export function addTicket(trx, at, { userId, transactionRef, text }) {
+    const subject = text ? firstLine(text) : 'A photo';
+    return trx
+        .insertInto('tickets')
+        .values({ userId, transactionRef, subject, status: 'open', createdAt: at, updatedAt: at })
+        .returningAll()
+        .executeTakeFirst();
+}
+
+/** A message about a transaction joins the ticket that is still going on about it. */
 export function openTicket(ctx, userId, message) {
     return writeAsUser(ctx, userId, message, async (trx, at) => {
         const transactionRef = message.transactionRef?.toUpperCase();
-        if (transactionRef)
+        if (transactionRef) {
             found(await findTransaction(trx, { userId, reference: transactionRef }), 'transaction');
-        return trx
-            .insertInto('tickets')
-            .values({
-                userId,
-                transactionRef,
-                subject: firstLine(message.text),
-                status: 'open',
-                createdAt: at,
-                updatedAt: at,
-            })
-            .returningAll()
-            .executeTakeFirst();
+            const { tickets } = await listTickets(trx, userId, { transactionRef });
+            const going = tickets.find(({ status }) => status !== 'closed');
+            if (going) return going;
+        }
+        return addTicket(trx, at, { userId, transactionRef, text: message.text });
     });
 }
 
 export function replyAsUser(ctx, userId, id, message) {
-    return writeAsUser(ctx, userId, message, (trx) => findTicket(trx, { id, userId }));
+    return writeAsUser(ctx, userId, { ...message, id }, (trx) => findTicket(trx, { id, userId }));
 }
 
 export async function replyAsAgent(trx, at, ticket, text) {

@@ -1,12 +1,9 @@
 import { Refusal } from '@crypto-naira/shared/refusal';
 import { z } from 'zod';
+import { idempotencyKey } from '../../db/makeOnce.js';
 import { submit } from '../../money/submit.js';
 import { Transaction } from './transactionReply.js';
 import { transactionView } from './view.js';
-
-const KEY_RULE = 'Send an Idempotency-Key header of 1 to 255 printable characters.';
-
-export const idempotencyKey = z.string({ message: KEY_RULE }).regex(/^[ -~]{1,255}$/, KEY_RULE);
 
 /** A route that moves money. `kindOf(body)` picks the kind of payment. */
 export function paymentRoute({ kindOf, ...route }) {

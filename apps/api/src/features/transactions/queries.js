@@ -1,17 +1,26 @@
+import { lagosDayEnd, lagosDayStart } from '@crypto-naira/shared/lagosTime';
 import { found } from '@crypto-naira/shared/refusal';
+import { periodRefusal } from '@crypto-naira/shared/schemas/period';
 import { sql } from 'kysely';
 import { holdUntil } from '../../db/holdUntil.js';
 import { readPage } from '../../db/paging.js';
 import { findTransaction } from '../../money/transactions.js';
+import { matching } from './search.js';
 import { transactionView } from './view.js';
 
-/** A page of the transactions whose columns equal `filters`. Quiet ones come only by type. */
-export async function listTransactions(db, { page, ...filters }, size) {
+/** A page of the transactions that match, and whose columns equal `filters`. Quiet ones come only by type. */
+export async function listTransactions(db, { page, status, q, from, to, ...filters }, size) {
+    const refusal = periodRefusal({ from, to });
+    if (refusal) throw refusal;
     const query = db
         .selectFrom('transactions')
         .selectAll()
         .where((is) => is.and(filters))
-        .where(filters.type ? sql`listing <> 'hidden'` : sql`listing = 'shown'`);
+        .where(filters.type ? sql`listing <> 'hidden'` : sql`listing = 'shown'`)
+        .$if(Boolean(status), (some) => some.where('status', 'in', status))
+        .$if(Boolean(q), (some) => some.where(matching(q)))
+        .$if(Boolean(from), (some) => some.where('createdAt', '>=', lagosDayStart(from)))
+        .$if(Boolean(to), (some) => some.where('createdAt', '<', lagosDayEnd(to)));
     const { rows, nextPage } = await readPage(query, 'transactions', page, size);
     return { transactions: rows.map(transactionView), nextPage };
 }

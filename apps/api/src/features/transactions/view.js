@@ -9,7 +9,8 @@ const INCOMING_TITLES = {
         status === 'completed' ? `Received ${assetCode}` : `${assetCode} deposit`,
     fund_naira: () => 'Naira added',
     transfer_user: () => 'Money received',
-    request_payment: () => 'Request paid to you',
+    request_payment: ({ details }) =>
+        details.isPart ? 'Part payment of a request' : 'Request paid to you',
 };
 
 export const TRANSACTION_TYPES = [

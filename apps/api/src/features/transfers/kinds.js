@@ -78,7 +78,12 @@ export const transferToUser = {
         if (recipientId && recipientId !== otherUser.id) throw recipientChanged();
         return { otherUser };
     },
+    reads: {
+        closed: (db, given) =>
+            db.selectFrom('users').select('closedAt').where('id', '=', given('otherUserId')),
+    },
     plan(situation) {
+        if (situation.closed) throw recipientChanged();
         const { nairaKobo, note } = situation.input;
         return paymentBetweenUsers(situation, { nairaKobo, details: { note } }, 'Money sent');
     },

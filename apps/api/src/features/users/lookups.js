@@ -28,7 +28,8 @@ export async function findOtherUser(ctx, userId, handle) {
         handle.startsWith('+') ? { phone: handle } : { username: handle },
     );
     await countLookup(ctx, userId, user?.id ?? handle);
-    if (!user) throw new Refusal('NOT_FOUND', 'No one here has that username or phone number.');
+    if (!user || user.closedAt)
+        throw new Refusal('NOT_FOUND', 'No one here has that username or phone number.');
     if (user.id === userId) throw new Refusal('SELF_TRANSFER', 'That is you. Choose someone else.');
     return user;
 }

@@ -8,6 +8,22 @@ import { findUser, userView } from './queries.js';
 import { changeUsername } from './usernames.js';
 import { User } from './userReply.js';
 
+export const Limits = object({
+    tier: count,
+    perTxKobo: kobo,
+    dailyKobo: kobo,
+    usedTodayKobo: kobo,
+    leftTodayKobo: kobo,
+    billsTodayKobo: kobo.describe('Bills have a daily total of their own'),
+    resetsAt: time,
+    mostPayableKobo: kobo
+        .nullable()
+        .describe(
+            'Set while we cannot pay a bank or biller more than this; 0 if payouts are paused',
+        ),
+    transfersPaused: z.boolean(),
+});
+
 export const userRoutes = [
     {
         method: 'get',
@@ -29,21 +45,7 @@ export const userRoutes = [
         method: 'get',
         path: '/limits',
         summary: "Get the limits and today's use",
-        reply: object({
-            tier: count,
-            perTxKobo: kobo,
-            dailyKobo: kobo,
-            usedTodayKobo: kobo,
-            leftTodayKobo: kobo,
-            billsTodayKobo: kobo.describe('Bills have a daily total of their own'),
-            resetsAt: time,
-            mostPayableKobo: kobo
-                .nullable()
-                .describe(
-                    'Set while we cannot pay a bank or biller more than this; 0 if payouts are paused',
-                ),
-            transfersPaused: z.boolean(),
-        }),
+        reply: Limits,
         handle: (ctx, { auth }) => limitsOf(ctx, auth.userId),
     },
     {

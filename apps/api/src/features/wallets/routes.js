@@ -1,16 +1,12 @@
-import { code } from '@crypto-naira/shared/schemas/fields';
+import { networkField } from '@crypto-naira/shared/schemas/fields';
 import { count, decimal, kobo, list, object, text } from '@crypto-naira/shared/schemas/replyFields';
 import { z } from 'zod';
 import { balancesOf, nairaKoboOf } from '../../ledger/queries.js';
 import { depositAddress, virtualAccount } from '../incoming/destinations.js';
 import { chooseNetwork } from '../incoming/networks.js';
-import { listTransactions } from '../transactions/queries.js';
-import { Transaction } from '../transactions/transactionReply.js';
 import { holdingsOf } from './holdings.js';
 
-const HOME_ROWS = 5;
-
-const Wallet = object({
+export const Wallet = object({
     assetCode: text,
     balance: decimal,
     valueKobo: kobo,
@@ -33,30 +29,6 @@ const Wallet = object({
 export const walletRoutes = [
     {
         method: 'get',
-        path: '/home',
-        summary: 'Get the balances, the latest 5 transactions and up to 5 pending ones',
-        reply: object({
-            nairaKobo: kobo,
-            cryptoValueKobo: kobo,
-            transactions: z.array(Transaction),
-            pending: z.array(Transaction),
-        }),
-        async handle({ db }, { auth: { userId } }) {
-            const [{ nairaKobo, wallets }, latest, pending] = await Promise.all([
-                holdingsOf(db, userId),
-                listTransactions(db, { userId }, HOME_ROWS),
-                listTransactions(db, { userId, status: 'pending' }, HOME_ROWS),
-            ]);
-            return {
-                nairaKobo,
-                cryptoValueKobo: wallets.reduce((sum, { valueKobo }) => sum + valueKobo, 0),
-                transactions: latest.transactions,
-                pending: pending.transactions,
-            };
-        },
-    },
-    {
-        method: 'get',
         path: '/wallets',
         summary: 'Get a wallet for each asset',
         reply: list('wallets', Wallet, { nairaKobo: kobo }),
@@ -66,11 +38,15 @@ export const walletRoutes = [
         method: 'get',
         path: '/wallets/:assetCode/address',
         summary: "Get an asset's deposit address on a network, or on its default one",
-        query: z.object({ network: code('Choose a network.').toLowerCase().optional() }),
+        query: z.object({ network: networkField.optional() }),
         reply: object({ address: text, network: text, memo: text.nullable() }),
         async handle(ctx, { auth, params, query }) {
             const network = await chooseNetwork(ctx.db, params.assetCode, query.network);
-            const { address, memo } = await depositAddress(ctx, auth.userId, network);
+            const { address, memo } = await depositAddress(
+                ctx,
+                { ownerId: auth.userId, userId: auth.userId },
+                network,
+            );
             return { address, network, memo };
         },
     },
