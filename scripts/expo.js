@@ -6,13 +6,13 @@ import { fileURLToPath } from 'node:url';
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const APP = join(ROOT, 'apps/mobile');
 
-/** Runs Expo's command line in the app, with no calls to Expo's servers. Returns its exit code. */
+/** Runs Expo's command line in the app. Returns its exit code. */
 export function runExpo(words, env, stdio = 'inherit') {
     const cli = createRequire(join(APP, 'package.json')).resolve('expo/bin/cli');
     return spawnSync(process.execPath, [cli, ...words], {
         cwd: APP,
         stdio,
-        env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+        env: { ...process.env, EXPO_NO_TELEMETRY: '1', ...env },
     }).status;
 }
 
@@ -27,5 +27,5 @@ export function exportApp(platforms, folder) {
     if (process.platform === 'linux' && process.arch !== 'x64') words.push('--no-bytecode');
     // The web build calls the server that serves it.
     const env = platforms.includes('web') ? { EXPO_PUBLIC_API_URL: '' } : {};
-    return runExpo(words, env, ['ignore', 2, 2]);
+    return runExpo(words, { ...env, EXPO_OFFLINE: '1' }, ['ignore', 2, 2]);
 }

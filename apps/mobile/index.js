@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo';
+import { watchForCrashes } from './src/api/crashes';
 import { App } from './src/App';
 
+watchForCrashes();
 registerRootComponent(App);

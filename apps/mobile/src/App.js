@@ -7,6 +7,7 @@ import { CrashBoundary } from './components/CrashBoundary';
 import { StatusStrip } from './components/StatusStrip';
 import { SignedIn } from './navigation/signedInEntry';
 import { NeedsPin, SignedOut } from './navigation/SignedOut';
+import { KeyboardProvider } from './platform/keyboard';
 import { useConnectionWatch } from './providers/useConnectionWatch';
 import { restoreSession, useSession } from './stores/session';
 import { FONT_FILES, themedStyles, useColors } from './theme';
@@ -33,15 +34,19 @@ export function App() {
     );
     return (
         <SafeAreaProvider>
-            <View style={styles.app}>
-                <StatusBar style="auto" />
-                {isReady && <StatusStrip />}
-                <CrashBoundary>
-                    <View style={styles.app}>
-                        <Suspense fallback={spinner}>{isReady ? <Screens /> : spinner}</Suspense>
-                    </View>
-                </CrashBoundary>
-            </View>
+            <KeyboardProvider>
+                <View style={styles.app}>
+                    <StatusBar style="auto" />
+                    {isReady && <StatusStrip />}
+                    <CrashBoundary>
+                        <View style={styles.app}>
+                            <Suspense fallback={spinner}>
+                                {isReady ? <Screens /> : spinner}
+                            </Suspense>
+                        </View>
+                    </CrashBoundary>
+                </View>
+            </KeyboardProvider>
         </SafeAreaProvider>
     );
 }

@@ -17,7 +17,8 @@ test('"Sell all" sends the exact balance', async () => {
     await launchAs('A');
     await tap('Sell');
     await tap('Sell all');
-    expect(screen.getByLabelText('Bank receives')).toHaveDisplayValue('54448.61');
+    expect(screen.getByLabelText('Your bank receives')).toHaveDisplayValue('54,448.61');
+    expect(screen.getByLabelText('You sell (ETH)')).toHaveDisplayValue('0.01234567');
     await pass(500);
     expect(amountsQuoted(api)).toEqual(['0.012345678999999999']);
 });

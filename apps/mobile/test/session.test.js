@@ -52,24 +52,25 @@ test('only a refused refresh signs the user out', async () => {
 test('A signs out with calls in flight; B signs in and restarts offline, and sees nothing of A', async () => {
     const api = fakeApi();
     await launchAs('A');
-    expect(screen.getByText('₦1,234')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Naira balance ₦1,234')).toBeOnTheScreen();
     const slow = later();
-    const homeOfA = api.routes['get /home'];
-    api.routes['get /home'] = () => slow.promise.then(homeOfA);
+    const overviewOfA = api.routes['get /overview'];
+    api.routes['get /overview'] = () => slow.promise.then(overviewOfA);
     api.routes['post /auth/refresh'] = () => slow.promise.then(() => sessionFor('A'));
-    await pass(31_000);
+    api.change();
+    await pass(200);
     jest.setSystemTime(Date.now() + 900_000);
-    await pass(4000);
+    await pass(11_000);
     await act(signOut);
 
-    api.routes['get /home'] = () => ({ ...homeOfA(), nairaKobo: 700 });
+    api.routes['get /overview'] = () => ({ ...overviewOfA(), nairaKobo: 700 });
     await act(() => saveSession(sessionFor('B')));
     slow.resolve();
     await pass(3000);
     for (const route of Object.keys(api.routes)) api.routes[route] = () => NO_SIGNAL;
     await relaunch();
     expect(currentSession().userId).toBe('B');
-    expect(screen.getByText('₦7')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Naira balance ₦7')).toBeOnTheScreen();
     expect(screen.getByText(/^Last updated/)).toBeOnTheScreen();
     expect(await AsyncStorage.getAllKeys()).not.toContain('cache:A');
 });

@@ -36,6 +36,6 @@ export function payoutRefusal(kobo, mostPayableKobo) {
 export function amountChangedRefusal(nairaKobo) {
     return new Refusal(
         'AMOUNT_CHANGED',
-        `The amount is now ${formatNaira(nairaKobo)}. Nothing was sent. Check it, and confirm again.`,
+        `The amount is now ${formatNaira(nairaKobo)}. Check it, and confirm again.`,
     );
 }

@@ -48,5 +48,6 @@ export function balanceRefusal(amount, balance, currency) {
     return new Refusal(
         'INSUFFICIENT_BALANCE',
         `That is more than your balance of ${formatMoney(balance, currency)}.`,
+        { currency },
     );
 }

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { toNairaText } from '../src/amounts.js';
 import { formatNaira } from '../src/format.js';
+import { afterEdit, withMarks } from '../src/groupedInput.js';
 import { note } from '../src/schemas/fields.js';
 import { parseCrypto, parseNaira } from '../src/typedAmount.js';
 import { parseContact, parseHandle } from '../src/typedContact.js';
@@ -63,4 +64,20 @@ test('text keeps emoji and line breaks, and refuses what cannot be stored', () =
     assert.equal(note.parse(' Rent 🏠\nJanuary '), 'Rent 🏠\nJanuary');
     assert.equal(note.safeParse('a\u0000b').success, false);
     assert.equal(note.safeParse('a\ud83d').success, false);
+});
+
+test('marks that a field adds never change what was typed', () => {
+    const keys = fc.string({ unit: fc.constantFrom(...'01234567890123456789,. '), maxLength: 14 });
+    const property = fc.property(keys, (pressed) => {
+        assert.equal(
+            [...pressed].reduce((typed, key) => afterEdit(typed, withMarks(typed) + key), ''),
+            pressed,
+        );
+    });
+    fc.assert(property, { seed: 11, numRuns: 500 });
+    assert.equal(withMarks('18239919.90'), '18,239,919.90');
+    assert.deepEqual(
+        ['12,34', '12345', '129,345', '1.000,50', ''].map((edited) => afterEdit('12345', edited)),
+        ['1234', '1345', '129345', '1.000,50', ''],
+    );
 });

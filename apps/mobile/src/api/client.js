@@ -1,4 +1,5 @@
 import { jwtDecode } from 'jwt-decode';
+import * as vault from '../platform/vault';
 import { currentSession, forgetSession, saveSession } from '../stores/session';
 import { ApiError } from './errors';
 import { postSignedOut, send } from './http';
@@ -23,7 +24,7 @@ async function swapTokens(refreshToken) {
         lastRefresh = { accessToken: tokens.accessToken, at: Date.now() };
         if (isCurrent()) await saveSession(tokens);
     } catch (error) {
-        if (error.code === 'UNAUTHENTICATED' && isCurrent()) await forgetSession();
+        if (error.code === 'UNAUTHENTICATED' && isCurrent()) await forgetSession(error.message);
         throw error;
     }
 }
@@ -73,9 +74,23 @@ export const api = {
     delete: (url) => call({ method: 'delete', url }),
 };
 
+const LEFT_BEHIND = 'leftBehind';
+const readLeftBehind = async () => JSON.parse(await vault.read(LEFT_BEHIND)) ?? [];
+
+/** Ends the sign-ins that this phone left while the server could not be told. */
+export async function finishSignOuts() {
+    for (const refreshToken of await readLeftBehind()) {
+        await postSignedOut('/auth/logout', { refreshToken });
+        const left = (await readLeftBehind()).filter((token) => token !== refreshToken);
+        await (left.length > 0
+            ? vault.write(LEFT_BEHIND, JSON.stringify(left))
+            : vault.erase(LEFT_BEHIND));
+    }
+}
+
 export async function signOut() {
     const { refreshToken } = currentSession();
+    await vault.write(LEFT_BEHIND, JSON.stringify([...(await readLeftBehind()), refreshToken]));
     await forgetSession();
-    // Offline, the server cannot be told. The token is gone from this phone all the same.
-    await postSignedOut('/auth/logout', { refreshToken }).catch(() => {});
+    finishSignOuts().catch(() => {});
 }

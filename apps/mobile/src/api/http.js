@@ -1,4 +1,5 @@
 import { create } from 'axios';
+import { DEVICE_NAME } from '../platform/deviceName';
 import { setApiReachable } from '../stores/connection';
 import { toApiError } from './errors';
 
@@ -14,7 +15,8 @@ export async function send(request) {
         reply = await http(request);
     } catch (failure) {
         const error = toApiError(failure);
-        setApiReachable(error.isRefusal || failure.response?.status < 500);
+        if (!request.signal?.aborted)
+            setApiReachable(error.isRefusal || failure.response?.status < 500);
         throw error;
     }
     // A Wi-Fi login page answers 200 with its own HTML.
@@ -24,4 +26,5 @@ export async function send(request) {
     return reply.data;
 }
 
-export const postSignedOut = (url, data) => send({ method: 'post', url, data });
+export const postSignedOut = (url, data) =>
+    send({ method: 'post', url, data, headers: { 'Device-Name': DEVICE_NAME } });

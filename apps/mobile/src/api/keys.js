@@ -1,25 +1,16 @@
 // Each user has a query cache of their own, so keys need not name the user.
 
 /** What is kept on the phone for offline use. */
-export const OFFLINE_ROOTS = [
-    'home',
-    'wallets',
-    'transactions',
-    'me',
-    'limits',
-    'bankAccounts',
-    'notifications',
-];
+export const OFFLINE_ROOTS = ['overview', 'notifications', 'address', 'nairaAccount'];
 
 export const keys = {
-    home: ['home'],
-    wallets: ['wallets'],
-    me: ['me'],
-    limits: ['limits'],
-    bankAccounts: ['bankAccounts'],
+    overview: ['overview'],
     notifications: ['notifications'],
     prices: ['prices'],
-    arrivals: ['arrivals'],
+    payees: ['payees'],
+    devices: ['devices'],
+    closing: ['closing'],
+    limitRequest: ['limitRequest'],
     banks: ['banks'],
     billers: ['billers'],
     nairaAccount: ['nairaAccount'],
@@ -27,7 +18,7 @@ export const keys = {
     deviceUnlock: ['deviceUnlock'],
     transactions: (filters) => ['transactions', filters],
     transaction: (id) => ['transaction', id],
-    intent: (key) => ['intent', key],
+    intent: (attempt) => ['intent', attempt],
     history: (assetCode) => ['history', assetCode],
     address: (assetCode, network) => ['address', assetCode, network],
     bankHealth: (bankCode) => ['bankHealth', bankCode],

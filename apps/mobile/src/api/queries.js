@@ -24,10 +24,14 @@ async function fetchPrices() {
     return { ...(await api.get('/prices')), stopwatch };
 }
 
-// What several features read.
-export const useMe = () => useGet(keys.me, '/me');
-export const useLimits = () => useGet(keys.limits, '/limits');
-export const useWallets = (options) =>
-    useGet(keys.wallets, '/wallets', { refetchInterval: 30_000, ...options });
+/**
+ * All that the tabs show: the user, balances, limits, bank accounts and latest transactions. It is one
+ * reply and is saved as one, so they always agree. The notifier keeps it current.
+ */
+export const useOverview = (options) =>
+    useGet(keys.overview, '/overview', { staleTime: 60_000, ...options });
+export const useMe = () => useOverview({ select: ({ user }) => user });
+export const useLimits = () => useOverview({ select: ({ limits }) => limits });
+export const useCanRaiseLimit = () => useLimits().data?.tier === 1;
 export const usePrices = (options) =>
     useQuery({ queryKey: keys.prices, queryFn: fetchPrices, retry: false, ...options });

@@ -1,4 +1,5 @@
 import { Component } from 'react';
+import { reportCrash } from '../api/crashes';
 import { space } from '../theme';
 import { CircleAlert } from './icons';
 import { Empty, Stack } from './ui';
@@ -8,6 +9,10 @@ export class CrashBoundary extends Component {
 
     static getDerivedStateFromError() {
         return { hasCrashed: true };
+    }
+
+    componentDidCatch(error) {
+        reportCrash(error);
     }
 
     render() {

@@ -1,4 +1,4 @@
-import { formatLagosDate } from '@crypto-naira/shared/lagosTime';
+import { formatLagosDate, lagosDate } from '@crypto-naira/shared/lagosTime';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -6,8 +6,10 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 import { Button, ChoiceField } from './ui';
 
-/** An optional date from `earliest` on. Dates are 'YYYY-MM-DD'. */
-export function DateField({ label, value, earliest, error, onChange }) {
+/** A date from `earliest` to `latest`, optional unless it `isNeeded`. Dates are 'YYYY-MM-DD'. */
+export function DateField({ label, value, earliest, latest, isNeeded, error, onChange }) {
+    const [today] = useState(() => lagosDate(Date.now()));
+    const shown = parseISO(value ?? earliest ?? latest ?? today);
     const [isOpen, setOpen] = useState(false);
     function choose(_event, date) {
         setOpen(false);
@@ -25,13 +27,24 @@ export function DateField({ label, value, earliest, error, onChange }) {
             {isOpen && (
                 <DateTimePicker
                     display={Platform.select({ ios: 'inline', default: 'default' })}
-                    value={parseISO(value ?? earliest)}
-                    minimumDate={parseISO(earliest)}
+                    value={shown}
+                    minimumDate={earliest && parseISO(earliest)}
+                    maximumDate={latest && parseISO(latest)}
                     onValueChange={choose}
                     onDismiss={() => setOpen(false)}
                 />
             )}
-            {value && <Button kind="link" label="Remove the date" onPress={() => onChange(null)} />}
+            {/* iOS reports only a change, so the day that it opens on cannot be tapped. */}
+            {isOpen && Platform.OS === 'ios' && (
+                <Button
+                    kind="secondary"
+                    label="Use this date"
+                    onPress={() => choose(null, shown)}
+                />
+            )}
+            {value && !isNeeded && (
+                <Button kind="link" label="Remove the date" onPress={() => onChange(null)} />
+            )}
         </>
     );
 }

@@ -1,7 +1,7 @@
 import { radius, type, useColors } from '../theme';
 import { Labelled } from './ui';
 
-export function DateField({ label, value, earliest, error, onChange }) {
+export function DateField({ label, value, earliest, latest, error, onChange }) {
     const colors = useColors();
     const style = {
         height: 50,
@@ -18,6 +18,7 @@ export function DateField({ label, value, earliest, error, onChange }) {
                 type="date"
                 aria-label={label}
                 min={earliest}
+                max={latest}
                 value={value ?? ''}
                 style={style}
                 onChange={({ target }) => onChange(target.value || null)}

@@ -1,4 +1,5 @@
 import { useController } from 'react-hook-form';
+import { amountProps } from './amountProps';
 import { Field, Notice } from './ui';
 
 /** Binds a control that takes `value`, `onChange` and `error` to a form from useApiForm. */
@@ -12,15 +13,15 @@ export function FormField({ form, name, ...props }) {
     return <Field value={value} onChangeText={onChange} {...props} error={error ?? props.error} />;
 }
 
-export function NairaField(props) {
+export function NairaField({ form, name = 'nairaKobo', ...props }) {
+    const { value, onChange, error } = useFormControl(form, name);
     return (
-        <FormField
-            name="nairaKobo"
+        <Field
             label="Amount"
             prefix="₦"
-            placeholder="0"
-            inputMode="decimal"
             large
+            error={error}
+            {...amountProps(value, onChange)}
             {...props}
         />
     );

@@ -5,10 +5,15 @@ import { ChoiceField, Field, Row, RowGroup, Text } from './ui';
 const SEARCH_FROM = 10;
 const simplified = (text) => text.toLowerCase().replace(/[^a-z0-9]/g, '');
 
-function Options({ title, options, onChoose, onClose, children }) {
+/** A sheet of `{code, name, ...the props of a Row}`, which closes when one is chosen. */
+export function OptionSheet({ title, options, onChoose, onClose }) {
     const [search, setSearch] = useState('');
     const isLong = options.length >= SEARCH_FROM;
     const matches = options.filter(({ name }) => simplified(name).includes(simplified(search)));
+    function choose(code) {
+        onClose();
+        onChoose(code);
+    }
     return (
         <Sheet title={title} tall={isLong} onClose={onClose}>
             {isLong && <Field label="Search" value={search} onChangeText={setSearch} />}
@@ -16,30 +21,24 @@ function Options({ title, options, onChoose, onClose, children }) {
                 <Text tone="quiet">Nothing matches that. Try fewer letters.</Text>
             ) : (
                 <RowGroup>
-                    {matches.map(({ code, name, detail }) => (
+                    {matches.map(({ code, name, detail, icon, lead }) => (
                         <Row
                             key={code}
                             title={name}
-                            detail={detail}
-                            onPress={() => onChoose(code)}
+                            {...{ detail, icon, lead }}
+                            onPress={() => choose(code)}
                         />
                     ))}
                 </RowGroup>
             )}
-            {children}
         </Sheet>
     );
 }
 
-/** Chooses one of `{code, name, detail?}` in a sheet. `footer(close)` goes under the options. */
-export function Picker({ label, placeholder, options, value, onChange, error, footer }) {
+/** Chooses one of an OptionSheet's options. */
+export function Picker({ label, placeholder, options, value, onChange, error }) {
     const [isOpen, setOpen] = useState(false);
     const chosen = options.find(({ code }) => code === value);
-    const close = () => setOpen(false);
-    function choose(code) {
-        close();
-        onChange(code);
-    }
     return (
         <>
             <ChoiceField
@@ -51,9 +50,12 @@ export function Picker({ label, placeholder, options, value, onChange, error, fo
                 onPress={() => setOpen(true)}
             />
             {isOpen && (
-                <Options title={placeholder} options={options} onChoose={choose} onClose={close}>
-                    {footer?.(close)}
-                </Options>
+                <OptionSheet
+                    title={placeholder}
+                    options={options}
+                    onChoose={onChange}
+                    onClose={() => setOpen(false)}
+                />
             )}
         </>
     );

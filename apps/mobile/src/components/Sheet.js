@@ -1,12 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
+import { useKeyboardHeight } from '../platform/keyboard';
 import { radius, space, themedStyles } from '../theme';
 import { X } from './icons';
-import { IconButton, Inline, Stack, Text } from './ui';
+import { CanFocus, IconButton, Inline, Stack, Text } from './ui';
+import { isSecondTap } from './ui/secondTap';
 
 // Kept out of the kit's index, so that the signed-out screens load without the gesture libraries.
 
@@ -34,6 +35,7 @@ export function Sheet({ title, tall, onClose, children }) {
     const insets = useSafeAreaInsets();
     const keyboardHeight = useKeyboardHeight();
     const scroller = useRef(null);
+    const [isShown, setShown] = useState(false);
     const dismiss = () => onClose?.();
     // On a small phone the keyboard leaves too little room, and a short sheet's field is at its foot.
     const showField = () => keyboardHeight > 0 && !tall && scroller.current?.scrollToEnd();
@@ -44,13 +46,14 @@ export function Sheet({ title, tall, onClose, children }) {
             statusBarTranslucent
             navigationBarTranslucent
             onRequestClose={dismiss}
+            onShow={() => setShown(true)}
         >
             <GestureHandlerRootView style={styles.scrim}>
                 <Pressable
                     aria-hidden
                     tabIndex={-1}
                     style={StyleSheet.absoluteFill}
-                    onPress={dismiss}
+                    onPress={(event) => isSecondTap(event) || dismiss()}
                 />
                 <BottomSheet
                     animationConfigs={OPENING}
@@ -89,7 +92,7 @@ export function Sheet({ title, tall, onClose, children }) {
                                     onPress={dismiss}
                                 />
                             </Inline>
-                            {children}
+                            <CanFocus value={isShown}>{children}</CanFocus>
                         </Stack>
                     </BottomSheetScrollView>
                 </BottomSheet>

@@ -38,3 +38,8 @@ export { default as User } from 'lucide-react-native/icons/user';
 export { default as Wallet } from 'lucide-react-native/icons/wallet';
 export { default as X } from 'lucide-react-native/icons/x';
 export { default as Zap } from 'lucide-react-native/icons/zap';
+export { default as ArrowDown } from 'lucide-react-native/icons/arrow-down';
+export { default as CalendarDays } from 'lucide-react-native/icons/calendar-days';
+export { default as FileText } from 'lucide-react-native/icons/file-text';
+export { default as Lock } from 'lucide-react-native/icons/lock';
+export { default as Smartphone } from 'lucide-react-native/icons/smartphone';

@@ -18,5 +18,15 @@ export function useApiForm(schema, defaultValues, onValid) {
             showRefusal(error);
         }
     });
-    return { ...form, showRefusal, submit: () => submit(), isBusy: form.formState.isSubmitting };
+    function fill(values) {
+        for (const [name, value] of Object.entries(values))
+            form.setValue(name, value, { shouldValidate: true });
+    }
+    return {
+        ...form,
+        fill,
+        showRefusal,
+        submit: () => submit(),
+        isBusy: form.formState.isSubmitting,
+    };
 }

@@ -1,14 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../api/client';
 import { keys } from '../api/keys';
-import { useDebounced } from './useDebounced';
+import { useHasPaused } from './useTypingPause';
 
 /**
  * Looks `input` up when typing pauses. `input` is undefined while it is not complete. What comes
  * back always belongs to the input on screen, never to an earlier one.
  */
 export function useLookup(path, input) {
-    const isSettled = useDebounced(input ?? null);
+    const isSettled = useHasPaused(input ?? null);
     const { data, error, refetch } = useQuery({
         queryKey: keys.lookup(path, input),
         queryFn: () => api.post(path, input),
@@ -20,8 +20,8 @@ export function useLookup(path, input) {
     const isFinal = error?.isRefusal && error.code !== 'SERVICE_UNAVAILABLE';
     return {
         retry: isFinal ? undefined : () => refetch(),
-        found: data,
-        problem: data ? undefined : error?.message,
+        found: isFinal ? undefined : data,
+        problem: data && !isFinal ? undefined : error?.message,
         isLooking: Boolean(input) && !data && !error,
     };
 }

@@ -1,12 +1,8 @@
-import {
-    SecurityLevel,
-    authenticateAsync,
-    getEnrolledLevelAsync,
-    hasHardwareAsync,
-} from 'expo-local-authentication';
+import { SecurityLevel, authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
 
+/** A screen lock counts, also on a phone with no fingerprint reader. */
 export async function canUnlockDevice() {
-    return (await hasHardwareAsync()) && (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
+    return (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
 }
 
 /** Whether the owner unlocked the phone. One whose lock has been removed passes, and the PIN still guards. */

@@ -1,4 +1,4 @@
-/** A local JPEG as FormData takes it. */
-export async function jpegPart(uri) {
-    return { uri, name: 'photo.jpg', type: 'image/jpeg' };
+/** A local photo as FormData takes it. */
+export async function photoPart({ uri, format }) {
+    return { uri, name: `photo.${format}`, type: `image/${format}` };
 }

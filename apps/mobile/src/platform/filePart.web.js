@@ -1,3 +1,3 @@
-export async function jpegPart(uri) {
+export async function photoPart({ uri }) {
     return (await fetch(uri)).blob();
 }

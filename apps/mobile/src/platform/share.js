@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
@@ -12,3 +13,14 @@ export async function sharePdf(html, title) {
 }
 
 export const shareText = (message) => Share.share({ message });
+
+export async function shareCsv(bytes, name) {
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    await file.write(bytes);
+    await shareAsync(file.uri, {
+        mimeType: 'text/csv',
+        UTI: 'public.comma-separated-values-text',
+        dialogTitle: name,
+    });
+}

@@ -10,3 +10,9 @@ export async function sharePdf(html, title) {
 
 /** Desktop browsers have no share sheet, so screens offer only Copy. */
 export const shareText = null;
+
+export async function shareCsv(bytes, download) {
+    const href = URL.createObjectURL(new Blob([bytes], { type: 'text/csv' }));
+    Object.assign(document.createElement('a'), { href, download }).click();
+    URL.revokeObjectURL(href);
+}

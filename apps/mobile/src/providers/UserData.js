@@ -4,11 +4,12 @@ import { QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
 import { OFFLINE_ROOTS } from '../api/keys';
+import { useOverview } from '../api/queries';
 import { useIsOnline } from '../stores/connection';
 import { currentSession } from '../stores/session';
 
 /** Raise it when the shape of a kept reply changes. The old cache is then read again from the API. */
-const CACHE_VERSION = '1';
+const CACHE_VERSION = '2';
 
 function createClient() {
     const client = new QueryClient({
@@ -33,7 +34,11 @@ function createPersistOptions(userId) {
         setItem: async (key, value) => isSignedIn() && AsyncStorage.setItem(key, value),
     };
     return {
-        persister: createAsyncStoragePersister({ storage, key: `cache:${userId}` }),
+        persister: createAsyncStoragePersister({
+            storage,
+            key: `cache:${userId}`,
+            throttleTime: 250,
+        }),
         maxAge: Infinity,
         buster: CACHE_VERSION,
         dehydrateOptions: {
@@ -43,6 +48,26 @@ function createPersistOptions(userId) {
                 state.data !== undefined && OFFLINE_ROOTS.includes(queryKey[0]),
         },
     };
+}
+
+const PAUSE_CHECK_MS = 10_000;
+
+/** No notification says that a pause, a PIN lock or the day has ended. */
+function nextChangeMs({ user, limits, serverTime }) {
+    if (limits.mostPayableKobo !== null || limits.transfersPaused) return PAUSE_CHECK_MS;
+    const isSpent = limits.usedTodayKobo + limits.billsTodayKobo > 0;
+    const [next] = [user.pinLockedUntil, isSpent && limits.resetsAt]
+        .filter((time) => time > serverTime)
+        .sort();
+    return Boolean(next) && Date.parse(next) - Date.parse(serverTime) + 500;
+}
+
+function ClockWatch() {
+    useOverview({
+        refetchInterval: ({ state }) => state.data && nextChangeMs(state.data),
+        refetchOnWindowFocus: 'always',
+    });
+    return null;
 }
 
 /** One user's server data and offline cache. Both go when that user signs out. */
@@ -64,7 +89,12 @@ export function UserData({ userId, children }) {
     );
 
     return (
-        <PersistQueryClientProvider client={client} persistOptions={persistOptions}>
+        <PersistQueryClientProvider
+            client={client}
+            persistOptions={persistOptions}
+            onSuccess={() => void client.invalidateQueries()}
+        >
+            <ClockWatch />
             {children}
         </PersistQueryClientProvider>
     );

@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { finishSignOuts } from '../api/client';
 import { send } from '../api/http';
 import { watchNetwork } from '../platform/network';
 import { useConnection } from '../stores/connection';
@@ -8,10 +9,10 @@ import { useConnection } from '../stores/connection';
 const RETRY_MS = 3000;
 
 function checkHealth() {
-    send({ url: '/health' }).then(
-        (server) => useConnection.setState({ server }),
-        () => {},
-    );
+    send({ url: '/health' })
+        .then((server) => useConnection.setState({ server }))
+        .then(finishSignOuts)
+        .catch(() => {});
 }
 
 /** Follows the phone's network and the app's focus, and keeps asking for an API that is not answering. */

@@ -1,7 +1,7 @@
 import { StyleSheet, useColorScheme } from 'react-native';
 import { dark, light } from './colors';
 
-export { MIN_TOUCH, PRESSED, RAISED, radius, space } from './tokens';
+export { MAX_FONT_SCALE, MIN_TOUCH, PRESSED, RAISED, radius, space } from './tokens';
 export { FONT_FILES, type } from './type';
 
 export function useColors() {

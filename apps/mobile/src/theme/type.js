@@ -14,6 +14,7 @@ function face(family, size, lineHeight, letterSpacing = 0) {
 }
 
 export const type = {
+    hero: face('Inter_700Bold', 34, 42, -1),
     display: face('Inter_700Bold', 28, 34, -0.7),
     title: face('Inter_700Bold', 22, 28, -0.4),
     heading: face('Inter_600SemiBold', 17, 24, -0.2),
@@ -22,4 +23,10 @@ export const type = {
     label: face('Inter_500Medium', 13, 18),
     small: face('Inter_400Regular', 13, 18),
     tiny: face('Inter_500Medium', 11, 16),
+    // Inter would draw the x of an address such as 0x12 as a multiplication sign.
+    code: {
+        fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+        fontSize: 14,
+        lineHeight: 22,
+    },
 };

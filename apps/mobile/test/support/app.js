@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { App } from '../../src/App';
 import { useConnection } from '../../src/stores/connection';
 import { usePreferences } from '../../src/stores/preferences';
@@ -52,6 +53,13 @@ export async function choose(name) {
 export async function type(label, text, thenMs = 500) {
     fireEvent.changeText(screen.getByLabelText(label), text);
     await pass(thenMs);
+}
+
+/** Moves the app to the 'background', or makes it 'active'. */
+export async function setAppState(state) {
+    for (const [, listener] of AppState.addEventListener.mock.calls)
+        act(() => void listener(state));
+    await pass(100);
 }
 
 export async function reachPinSheet(amount = '0.01') {

@@ -22,6 +22,15 @@ const ACCOUNT = {
     accountNumber: '0123456789',
     accountName: 'TEST HOLDER',
 };
+const LIMITS = {
+    tier: 2,
+    perTxKobo: 1e11,
+    dailyKobo: 1e11,
+    usedTodayKobo: 0,
+    billsTodayKobo: 0,
+    leftTodayKobo: 1e11,
+    mostPayableKobo: null,
+};
 export const SERVER_TIME = '2027-03-01T09:00:00.000Z';
 
 export const NETWORKS = {
@@ -87,6 +96,7 @@ export function sale(more) {
         ...amounts,
         id: 'sale',
         type: 'sell',
+        title: 'Sold ETH',
         direction: 'out',
         status: 'completed',
         reference: 'CNTEST',
@@ -96,38 +106,55 @@ export function sale(more) {
     };
 }
 
-/** Returns `{routes, callsTo}`. A route gives a body, a `refusal` or NO_SIGNAL, now or later. */
-export function fakeApi({ balance = '20' } = {}) {
+/**
+ * Returns `{routes, callsTo, change}`. A route gives a body, a `refusal` or NO_SIGNAL, now or later.
+ * `change(parts, notification?)` changes the overview, and ends the held poll as the API does.
+ */
+export function fakeApi({ balance = '20', ...parts } = {}) {
     const calls = [];
+    const overview = {
+        user: { id: 'A', fullName: 'Test Trader', username: 'test', tier: 2 },
+        nairaKobo: 123_400,
+        cryptoValueKobo: 0,
+        wallets: [wallet('ETH', { balance })],
+        transactions: [],
+        pending: [],
+        nextPage: null,
+        limits: LIMITS,
+        bankAccounts: [ACCOUNT],
+        waitingRequests: 0,
+        unreadCount: 0,
+        serverTime: SERVER_TIME,
+        ...parts,
+    };
+    const news = [];
+    let nextNews = later();
+    function change(changed, notification) {
+        Object.assign(overview, changed);
+        news.push(notification);
+        nextNews.resolve();
+        nextNews = later();
+    }
+    async function poll({ params: { after = 0, wait } }) {
+        if (wait && Number(after) === news.length)
+            await Promise.race([
+                nextNews.promise,
+                new Promise((end) => setTimeout(end, wait * 1000)),
+            ]);
+        return {
+            notifications: news.slice(after).filter(Boolean).reverse(),
+            cursor: String(news.length),
+        };
+    }
     const routes = {
         'get /health': () => ({ mode: 'sandbox' }),
-        'get /me': () => ({ fullName: 'Test Trader', username: 'test', tier: 2 }),
-        'get /home': () => ({
-            nairaKobo: 123_400,
-            cryptoValueKobo: 0,
-            transactions: [],
-            pending: [],
-        }),
-        'get /wallets': () => ({
-            nairaKobo: 0,
-            wallets: [wallet('ETH', { balance })],
-        }),
+        'get /me': () => overview.user,
+        'get /overview': () => ({ ...overview, cursor: String(news.length) }),
         'get /prices': () => ({
             prices: [{ ...PRICE, fetchedAt: SERVER_TIME }],
             serverTime: SERVER_TIME,
         }),
-        'get /limits': () => ({
-            perTxKobo: 1e11,
-            dailyKobo: 1e11,
-            usedTodayKobo: 0,
-            leftTodayKobo: 1e11,
-        }),
-        'get /notifications': () => ({
-            notifications: [],
-            unreadCount: 0,
-            serverTime: SERVER_TIME,
-        }),
-        'get /bank-accounts': () => ({ bankAccounts: [ACCOUNT] }),
+        'get /notifications': poll,
         'get /transactions': () => ({ transactions: [] }),
         'post /quotes': ({ body }) => quoteFor(body),
         'post /sell': () => sale(),
@@ -146,7 +173,7 @@ export function fakeApi({ balance = '20' } = {}) {
         if (answer.data?.code) throw Object.assign(new Error('Refused'), { response: answer });
         return { status: 200, data: answer, headers: {} };
     };
-    return { routes, callsTo: (route) => calls.filter((call) => call.route === route) };
+    return { routes, change, callsTo: (route) => calls.filter((call) => call.route === route) };
 }
 
 export function later() {

@@ -35,10 +35,36 @@ jest.mock('expo-localization', () => ({
     getLocales: jest.fn(() => [{ decimalSeparator: '.' }]),
 }));
 
+jest.mock('expo-image-manipulator', () => ({
+    SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+    ImageManipulator: {
+        manipulate: (uri) => ({
+            resize() {},
+            renderAsync: async () => ({ saveAsync: async () => ({ uri }) }),
+        }),
+    },
+}));
+jest.mock('expo-file-system', () => ({
+    Paths: { cache: 'file:///cache' },
+    File: jest.fn((folder, name) => ({ uri: `${folder}/${name}`, create() {}, write: jest.fn() })),
+}));
+jest.mock('expo-screen-capture', () => ({
+    allowScreenCaptureAsync: jest.fn(),
+    enableAppSwitcherProtectionAsync: jest.fn(),
+    preventScreenCaptureAsync: jest.fn(),
+}));
+
+// As in the library, a component that mounts under an open keyboard starts from its present state.
+jest.mock('react-native-keyboard-controller', () => ({
+    ...require('react-native-keyboard-controller/jest'),
+    useKeyboardState: require('zustand').create(() => ({ isVisible: false, height: 0 })),
+}));
+
+// A phone with a screen lock and no fingerprint reader.
 jest.mock('expo-local-authentication', () => ({
-    SecurityLevel: { NONE: 0 },
-    hasHardwareAsync: async () => true,
-    getEnrolledLevelAsync: async () => 2,
+    SecurityLevel: { NONE: 0, SECRET: 1 },
+    hasHardwareAsync: async () => false,
+    getEnrolledLevelAsync: async () => 1,
     authenticateAsync: jest.fn(),
 }));
 

@@ -37,3 +37,6 @@ export const changePinSchema = z.object({ oldPin: pin, newPin: pin });
 export const forgottenPinSchema = z.object({ password, code: oneTimeCode, pin });
 export const profileSchema = z.object({ username: typed(parseUsername, 'Choose a username.') });
 export const changePasswordSchema = z.object({ password, newPassword });
+export const limitRequestSchema = z.object({
+    legalName: typed(parseFullName, 'Enter your full name.'),
+});

@@ -62,6 +62,13 @@ async function creditAccount(trx, at, { userId, ownerId }, credit) {
         changes,
         request && updateRequest(afterReceiving(request, transaction, at)),
         notify(receivedNotice(transaction)),
+        request?.payerUserId &&
+            notify({
+                userId: request.payerUserId,
+                requestId: request.id,
+                title: 'A request was paid into',
+                body: `${formatNaira(credit.amountKobo)} came by bank transfer for: ${request.description}`,
+            }),
     );
 }
 

@@ -52,8 +52,15 @@ export function acceptQuote({ quote, market, now }, side) {
     if (quote.isUsed) throw new Refusal('QUOTE_USED', 'That quote has already been used.');
     if (quote.expiresAt <= now) throw new Refusal('QUOTE_EXPIRED', 'Quote expired', { quote });
     checkTradable(market, now);
-    const { id, assetCode, cryptoAmount, nairaKobo, feeKobo, rateNgn } = quote;
-    return { quoteId: id, assetCode, cryptoAmount, nairaKobo, feeKobo, details: { rateNgn } };
+    const { id, assetCode, cryptoAmount, nairaKobo, feeKobo, rateNgn, typedField } = quote;
+    return {
+        quoteId: id,
+        assetCode,
+        cryptoAmount,
+        nairaKobo,
+        feeKobo,
+        details: { rateNgn, typedField },
+    };
 }
 
 /** Puts a fresh quote, for the amount that the user typed, into a QUOTE_EXPIRED refusal. */

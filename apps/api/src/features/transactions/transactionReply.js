@@ -27,6 +27,7 @@ export const Transaction = object({
     feeKobo: kobo,
     payoutKobo: kobo.nullable(),
     rateNgn: decimal.nullable(),
+    typedField: text.nullable().describe("Which of a trade's amounts the user typed"),
     counterparty: text.nullable(),
     note: text.nullable(),
     quoteId: id.nullable(),

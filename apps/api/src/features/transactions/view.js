@@ -38,6 +38,7 @@ export function transactionView(row) {
         feeKobo: row.feeKobo,
         payoutKobo: details.bank || row.type === 'sell' ? netKobo(row) : null,
         rateNgn: details.rateNgn ?? null,
+        typedField: details.typedField ?? null,
         counterparty: row.counterparty ?? null,
         note: details.note ?? null,
         quoteId: row.quoteId ?? null,

@@ -1,11 +1,20 @@
 import { ActivityIndicator } from 'react-native';
-import { radius, space, themedStyles, useColors } from '../../theme';
+import { MIN_TOUCH, radius, space, themedStyles, useColors } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const TEXT_TONES = { primary: 'onFill', secondary: 'text', link: 'good', danger: 'bad' };
 
-export function Button({ label, kind = 'primary', icon: Icon, busy, disabled, grow, ...props }) {
+export function Button({
+    label,
+    kind = 'primary',
+    icon: Icon,
+    busy,
+    disabled,
+    grow,
+    small,
+    ...props
+}) {
     const styles = useStyles();
     const colors = useColors();
     const tone = TEXT_TONES[kind];
@@ -20,6 +29,7 @@ export function Button({ label, kind = 'primary', icon: Icon, busy, disabled, gr
                 kind !== 'link' && styles.box,
                 styles[kind],
                 grow && styles.grow,
+                small && styles.small,
             ]}
             {...props}
         >
@@ -35,11 +45,12 @@ export function Button({ label, kind = 'primary', icon: Icon, busy, disabled, gr
     );
 }
 
-export function IconButton({ label, icon: Icon, children, ...props }) {
+export function IconButton({ label, icon: Icon, main, children, ...props }) {
     const styles = useStyles();
+    const colors = useColors();
     return (
-        <Touchable aria-label={label} style={styles.button} {...props}>
-            <Icon size={22} color={useColors().text} />
+        <Touchable aria-label={label} style={[styles.button, main && styles.round]} {...props}>
+            <Icon size={22} color={main ? colors.onFill : colors.text} />
             {children}
         </Touchable>
     );
@@ -56,5 +67,7 @@ const useStyles = themedStyles((colors) => ({
     primary: { backgroundColor: colors.fill },
     secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.outline },
     danger: { backgroundColor: colors.tones.bad.tint },
+    small: { minHeight: MIN_TOUCH },
+    round: { borderRadius: radius.round, backgroundColor: colors.fill },
     grow: { flexGrow: 1 },
 }));

@@ -1,29 +1,34 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { radius, space, themedStyles, type, useColors } from '../../theme';
+import { useAnnouncement } from '../../platform/announce';
+import { MAX_FONT_SCALE, radius, space, themedStyles, type, useColors } from '../../theme';
 import { ChevronDown, Eye, EyeOff } from '../icons';
 import { IconButton } from './Button';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+export function FieldNote({ error, hint }) {
+    useAnnouncement(error);
+    if (!error && !hint) return null;
+    return (
+        <Text variant="small" tone={error ? 'bad' : 'quiet'} role={error ? 'alert' : undefined}>
+            {error || hint}
+        </Text>
+    );
+}
+
 /** A control with its label above it, and its error or hint below. */
 export function Labelled({ label, error, hint, children, ...props }) {
     return (
         <Stack gap="xs" {...props}>
-            <Text variant="label" tone="quiet">
-                {label}
-            </Text>
-            {children}
-            {Boolean(error || hint) && (
-                <Text
-                    variant="small"
-                    tone={error ? 'bad' : 'quiet'}
-                    role={error ? 'alert' : undefined}
-                >
-                    {error || hint}
+            {label && (
+                <Text variant="label" tone="quiet">
+                    {label}
                 </Text>
             )}
+            {children}
+            <FieldNote error={error} hint={hint} />
         </Stack>
     );
 }
@@ -45,7 +50,7 @@ export function Field({ label, error, hint, prefix, end, secret, large, style, .
                     aria-label={label}
                     autoCapitalize="none"
                     autoCorrect={false}
-                    maxFontSizeMultiplier={2}
+                    maxFontSizeMultiplier={MAX_FONT_SCALE}
                     placeholderTextColor={colors.quiet}
                     secureTextEntry={secret && !isShown}
                     style={[styles.input, large && styles.large, input.multiline && styles.tall]}
@@ -111,6 +116,6 @@ const useStyles = themedStyles((colors) => ({
         outlineStyle: 'solid',
     },
     large: { fontFamily: type.heading.fontFamily, fontSize: 18, fontVariant: ['tabular-nums'] },
-    tall: { minHeight: 76, maxHeight: 140, textAlignVertical: 'top' },
+    tall: { maxHeight: 120, paddingVertical: space.sm },
     choice: { flex: 1, paddingVertical: space.sm },
 }));

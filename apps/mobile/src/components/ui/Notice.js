@@ -1,4 +1,6 @@
+import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../platform/announce';
 import { radius, space, useColors } from '../../theme';
 import { CircleAlert, CircleCheck, Clock, Info } from '../icons';
 import { Inline, Stack } from './Stack';
@@ -11,6 +13,7 @@ const ICONS = { bad: CircleAlert, waiting: Clock, good: CircleCheck };
 export function Notice({ tone = 'bad', icon, title, actions = [], children }) {
     const { ink, tint } = useColors().tones[tone];
     const Icon = icon ?? ICONS[tone] ?? Info;
+    useAnnouncement([title, Children.toArray(children).join('')].filter(Boolean).join('. '));
     return (
         <View role="alert" style={[styles.notice, { backgroundColor: tint }]}>
             <Icon size={18} color={ink} />

@@ -1,14 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { space, useColors } from '../../theme';
 import { ChevronRight } from '../icons';
+import { Amount } from './Amount';
 import { Tile } from './Badges';
 import { Inline } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** `value` stands opposite the title and `badge` opposite the detail. `end` replaces the chevron. */
+/** `lead` is a picture in the icon's place. `value` stands opposite the title and `badge` opposite the detail. `end` replaces the chevron. */
 export function Row({
     icon,
+    lead,
     tone = 'neutral',
     title,
     value,
@@ -22,7 +24,7 @@ export function Row({
     const Frame = onPress ? Touchable : View;
     return (
         <Frame onPress={onPress} style={styles.row} {...props}>
-            {icon && <Tile icon={icon} tone={tone} />}
+            {lead ?? (icon && <Tile icon={icon} tone={tone} />)}
             <View style={styles.body}>
                 <Inline spread>
                     <Text variant="strong">{title}</Text>
@@ -42,18 +44,24 @@ export function Row({
     );
 }
 
-/** Labelled values, from `[label, value, {strong}]`. One with no value is left out. */
+/** Labelled values, from `[label, value, {strong, code, exact}]`. One with no value is left out. */
 export function Facts({ facts }) {
     return facts
         .filter(([, value]) => value)
-        .map(([label, value, { strong } = {}]) => (
+        .map(([label, value, { strong, code, exact } = {}]) => (
             <Inline key={label} gap="lg" spread>
                 <Text variant="small" tone="quiet">
                     {label}
                 </Text>
-                <Text variant={strong ? 'strong' : 'label'} figures selectable>
-                    {value}
-                </Text>
+                {exact || strong ? (
+                    <Amount variant={strong ? 'strong' : 'label'} selectable>
+                        {value}
+                    </Amount>
+                ) : (
+                    <Text variant={code ? 'code' : 'label'} figures selectable>
+                        {value}
+                    </Text>
+                )}
             </Inline>
         ));
 }

@@ -1,27 +1,35 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { FlatList, RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { FormScrollView, useKeyboardHeight } from '../../platform/keyboard';
 import { space, themedStyles, useColors } from '../../theme';
 import { ChevronLeft } from '../icons';
-import { Button, IconButton } from './Button';
-import { RowSlice } from './Card';
+import { IconButton } from './Button';
 import { Stack } from './Stack';
-import { Loaded } from './States';
 import { Text } from './Text';
 
-/** A tab's screen has a large title and the tab bar below it. Any other has a way back. */
-function Frame({ title, tab, action, footer, onBack, children }) {
+const LEAVING = ['GO_BACK', 'POP'];
+/** A focused field is kept this far above the keyboard, which leaves room for the footer. */
+const ABOVE_KEYBOARD = 130;
+
+/**
+ * A tab's screen has a large title and the tab bar below it. Any other has a way back. With `onBack`,
+ * the phone's own Back also goes one step back, and not out of the screen.
+ */
+export function Frame({ title, tab, action, footer, onBack, children }) {
     const styles = useStyles();
     const navigation = useNavigation();
     const insets = useSafeAreaInsets();
     const keyboardHeight = useKeyboardHeight();
+    usePreventRemove(Boolean(onBack), ({ data: { action } }) =>
+        LEAVING.includes(action.type) ? onBack() : navigation.dispatch(action),
+    );
     const goBack = onBack ?? (!tab && navigation.canGoBack() && (() => navigation.goBack()));
     return (
         <View style={[styles.screen, !tab && { paddingBottom: keyboardHeight || insets.bottom }]}>
             <View style={[styles.header, goBack && styles.withBack]}>
-                {goBack && <IconButton label="Back" icon={ChevronLeft} onPress={goBack} />}
+                {goBack && <IconButton label="Back" repeats icon={ChevronLeft} onPress={goBack} />}
                 <Text
                     role="heading"
                     variant={tab ? 'display' : 'title'}
@@ -39,7 +47,7 @@ function Frame({ title, tab, action, footer, onBack, children }) {
     );
 }
 
-function useScrollProps(onRefresh, tab) {
+export function useScrollProps(onRefresh, tab) {
     const styles = useStyles();
     const { mark } = useColors();
     const [isPulled, setPulled] = useState(false);
@@ -64,44 +72,16 @@ function useScrollProps(onRefresh, tab) {
 export function Screen({ onRefresh, scrollProps, children, ...frame }) {
     return (
         <Frame {...frame}>
-            <ScrollView tabIndex={0} {...useScrollProps(onRefresh, frame.tab)} {...scrollProps}>
+            <FormScrollView
+                tabIndex={0}
+                bottomOffset={ABOVE_KEYBOARD}
+                {...useScrollProps(onRefresh, frame.tab)}
+                {...scrollProps}
+            >
                 <Stack gap="lg" style={useStyles().grow}>
                     {children}
                 </Stack>
-            </ScrollView>
-        </Frame>
-    );
-}
-
-/** A screen that is one paged list. `query` comes from usePages. `children` stand above the list. */
-export function ListScreen({ query, renderRow, empty, children, ...frame }) {
-    const styles = useStyles();
-    const rows = query.data ?? [];
-    const loadMore = () => query.hasNextPage && !query.isFetching && query.fetchNextPage();
-    return (
-        <Frame {...frame}>
-            <FlatList
-                {...useScrollProps(query.refetch, frame.tab)}
-                data={rows}
-                renderItem={({ item, index }) => (
-                    <RowSlice isFirst={index === 0} isLast={index === rows.length - 1}>
-                        {renderRow(item)}
-                    </RowSlice>
-                )}
-                ListHeaderComponent={children && <Stack style={styles.aboveList}>{children}</Stack>}
-                ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
-                ListFooterComponent={
-                    query.hasNextPage && (
-                        <Button
-                            kind="link"
-                            label="Show more"
-                            busy={query.isFetchingNextPage}
-                            onPress={loadMore}
-                        />
-                    )
-                }
-                onEndReached={loadMore}
-            />
+            </FormScrollView>
         </Frame>
     );
 }
@@ -120,7 +100,6 @@ const useStyles = themedStyles((colors) => ({
     content: { flexGrow: 1, padding: space.xl, paddingTop: space.xs },
     aboveTabs: { paddingBottom: space.xxl + space.sm },
     grow: { flexGrow: 1 },
-    aboveList: { marginBottom: space.lg },
     footer: {
         gap: space.sm,
         paddingHorizontal: space.xl,

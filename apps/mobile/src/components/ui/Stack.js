@@ -11,11 +11,20 @@ export function Stack({ gap = 'md', center, fill, style, ...props }) {
 }
 
 /** `spread` pushes its children apart, and wraps them when they do not fit. */
-export function Inline({ gap = 'sm', spread, wrap, style, ...props }) {
-    const layout = [styles.inline, spread && styles.spread, (wrap || spread) && styles.wrap];
+export function Inline({ gap = 'sm', spread, wrap, center, style, ...props }) {
+    const layout = [
+        styles.inline,
+        spread && styles.spread,
+        center && styles.middle,
+        (wrap || spread) && styles.wrap,
+    ];
     return (
         <View
-            style={[...layout, { columnGap: space[gap], rowGap: spread ? 0 : space[gap] }, style]}
+            style={[
+                ...layout,
+                { columnGap: space[gap], rowGap: spread || center ? 0 : space[gap] },
+                style,
+            ]}
             {...props}
         />
     );
@@ -26,5 +35,6 @@ const styles = StyleSheet.create({
     fill: { flex: 1, minWidth: 0 },
     inline: { flexDirection: 'row', alignItems: 'center' },
     spread: { justifyContent: 'space-between' },
+    middle: { justifyContent: 'center' },
     wrap: { flexWrap: 'wrap' },
 });

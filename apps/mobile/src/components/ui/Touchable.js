@@ -1,10 +1,12 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { buzz } from '../../platform/haptics';
 import { MIN_TOUCH, PRESSED } from '../../theme';
+import { isSecondTap } from './secondTap';
 
-/** Anything that can be tapped: large enough for a thumb, and it shows that it was pressed. */
-export function Touchable({ onPress, disabled, style, ...props }) {
-    function press() {
+/** Anything that can be tapped: large enough for a thumb, and it shows that it was pressed. One that `repeats` takes both taps of a double tap. */
+export function Touchable({ onPress, disabled, repeats, style, ...props }) {
+    function press(event) {
+        if (isSecondTap(event) && !repeats) return;
         buzz('tap');
         onPress();
     }

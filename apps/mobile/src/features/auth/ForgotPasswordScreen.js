@@ -4,9 +4,11 @@ import { postSignedOut } from '../../api/http';
 import { FormError } from '../../components/Form';
 import { Button, Screen, Text } from '../../components/ui';
 import { useApiForm } from '../../hooks/useApiForm';
+import { useRetriable } from '../../hooks/useRetriable';
 import { saveSession } from '../../stores/session';
 import { CodeStep, sendCode } from './CodeStep';
 import { ContactField, PasswordField } from './fields';
+import { signIn } from './signIn';
 
 const PURPOSE = 'reset_password';
 const schema = forgottenPasswordSchema.omit({ code: true });
@@ -21,8 +23,12 @@ export function ForgotPasswordScreen({ route }) {
             setDetails(values);
         },
     );
-    const reset = async (code) =>
-        saveSession(await postSignedOut('/auth/password/reset', { ...details, code }));
+    const attempt = useRetriable();
+    const reset = (code) =>
+        attempt(
+            () => postSignedOut('/auth/password/reset', { ...details, code }),
+            () => signIn(details),
+        ).then(saveSession);
 
     if (details) {
         return (

@@ -1,18 +1,12 @@
 import { signInSchema } from '@crypto-naira/shared/schemas/auth';
 import { openURL } from 'expo-linking';
-import { postSignedOut } from '../../api/http';
 import { FormError } from '../../components/Form';
-import { Button, Screen, Text, Touchable } from '../../components/ui';
+import { Button, Inline, Mark, Screen, Stack, Text, Touchable } from '../../components/ui';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useConnection } from '../../stores/connection';
-import { readDeviceToken, saveSession } from '../../stores/session';
+import { saveSession } from '../../stores/session';
 import { ContactField, PasswordField } from './fields';
-
-async function signIn(values) {
-    await saveSession(
-        await postSignedOut('/auth/login', { ...values, deviceToken: await readDeviceToken() }),
-    );
-}
+import { signIn } from './signIn';
 
 function SupportLink() {
     const contact = useConnection(({ server }) => server?.supportContact);
@@ -30,9 +24,20 @@ function SupportLink() {
 }
 
 export function SignInScreen({ navigation }) {
-    const form = useApiForm(signInSchema, { contact: '', password: '' }, signIn);
+    const form = useApiForm(signInSchema, { contact: '', password: '' }, (values) =>
+        signIn(values).then(saveSession),
+    );
     return (
         <Screen title="Welcome back">
+            <Inline gap="md">
+                <Mark />
+                <Stack gap="xs" fill>
+                    <Text variant="heading">Crypto Naira</Text>
+                    <Text variant="small" tone="quiet">
+                        Sign in to see and move your money.
+                    </Text>
+                </Stack>
+            </Inline>
             <ContactField form={form} />
             <PasswordField form={form} />
             <FormError form={form} />

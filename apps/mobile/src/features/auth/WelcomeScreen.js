@@ -1,11 +1,13 @@
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ArrowDownToLine, Banknote, RotateCcw } from '../../components/icons';
-import { Button, Inline, Mark, Row, RowGroup, Stack, Text } from '../../components/ui';
+import { Button, Inline, Mark, Notice, Row, RowGroup, Stack, Text } from '../../components/ui';
+import { useSession } from '../../stores/session';
 import { space, themedStyles } from '../../theme';
 
 export function WelcomeScreen({ navigation }) {
     const styles = useStyles();
+    const reason = useSession((state) => state.reason);
     return (
         <ScrollView
             style={styles.page}
@@ -43,6 +45,7 @@ export function WelcomeScreen({ navigation }) {
                 <Text tone="quiet" style={styles.pitch}>
                     Naira in your bank in seconds, or your crypto back.
                 </Text>
+                {reason && <Notice tone="info">{reason}</Notice>}
                 <Button label="Create account" onPress={() => navigation.navigate('SignUp')} />
                 <Button
                     label="Sign in"

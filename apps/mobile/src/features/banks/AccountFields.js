@@ -6,11 +6,18 @@ import { useGet } from '../../api/queries';
 import { FormField, useFormControl } from '../../components/Form';
 import { LookupResult } from '../../components/LookupResult';
 import { Picker } from '../../components/Picker';
-import { Loaded } from '../../components/ui';
-import { useDebounced } from '../../hooks/useDebounced';
+import { Avatar, Loaded } from '../../components/ui';
 import { useLookup } from '../../hooks/useLookup';
+import { useHasPaused } from '../../hooks/useTypingPause';
+import { popularFirst, shortBankName } from './accounts';
 
 export const NO_ACCOUNT = { bankCode: '', accountNumber: '' };
+
+const bankOptions = ({ banks }) =>
+    popularFirst(banks).map((bank) => ({
+        ...bank,
+        lead: <Avatar name={shortBankName(bank.name)} />,
+    }));
 
 /** Looks up the holder of the form's account. `account` is set once the name has resolved. */
 export function useAccountLookup(form) {
@@ -20,14 +27,14 @@ export function useAccountLookup(form) {
     });
     const banks = useGet(keys.banks, '/banks', {
         staleTime: 600_000,
-        select: (reply) => reply.banks,
+        select: bankOptions,
     });
     const input = bankAccountSchema.safeParse({ bankCode, accountNumber }).data;
     const lookup = useLookup('/banks/resolve', input);
     const bankName = banks.data?.find(({ code }) => code === bankCode)?.name;
     // The button waits for a name, so a wrong length is pointed out as soon as typing pauses.
     const typingError =
-        useDebounced(accountNumber) && accountNumber.length >= 9
+        useHasPaused(accountNumber) && accountNumber !== ''
             ? parseAccountNumber(accountNumber).error
             : undefined;
     return {

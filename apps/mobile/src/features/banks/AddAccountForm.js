@@ -7,13 +7,17 @@ import { Button, Card, Text } from '../../components/ui';
 import { useApiForm } from '../../hooks/useApiForm';
 import { AccountFields, NO_ACCOUNT, useAccountLookup } from './AccountFields';
 
-export function AddAccountForm({ onSaved, onCancel }) {
+export function AddAccountForm({ onSaved, children }) {
     const client = useQueryClient();
     const form = useApiForm(bankAccountSchema, NO_ACCOUNT, async (values) => {
         const saved = await api.post('/bank-accounts', values);
-        client.setQueryData(keys.bankAccounts, ({ bankAccounts }) => ({
+        // A read that began earlier would lack it.
+        await client.cancelQueries({ queryKey: keys.overview });
+        client.setQueryData(keys.overview, ({ bankAccounts, ...rest }) => ({
+            ...rest,
             bankAccounts: [saved, ...bankAccounts.filter(({ id }) => id !== saved.id)],
         }));
+        client.invalidateQueries({ queryKey: keys.overview });
         onSaved(saved);
     });
     const holder = useAccountLookup(form);
@@ -29,7 +33,7 @@ export function AddAccountForm({ onSaved, onCancel }) {
                 disabled={!holder.account}
                 onPress={form.submit}
             />
-            {onCancel && <Button kind="link" label="Cancel" onPress={onCancel} />}
+            {children}
         </Card>
     );
 }

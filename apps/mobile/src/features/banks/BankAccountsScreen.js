@@ -1,9 +1,12 @@
 import { MAX_BANK_ACCOUNTS } from '@crypto-naira/shared/limits';
 import { useState } from 'react';
 import { api } from '../../api/client';
+import { useOverview } from '../../api/queries';
 import { AskSheet } from '../../components/AskSheet';
 import { Landmark, Plus, Trash } from '../../components/icons';
+import { OverviewAge } from '../../components/LastUpdated';
 import {
+    Avatar,
     Button,
     Empty,
     IconButton,
@@ -13,13 +16,18 @@ import {
     Screen,
     Text,
 } from '../../components/ui';
-import { describeAccount, useBankAccounts } from './accounts';
+import { describeAccount, shortBankName } from './accounts';
 import { AddAccountForm } from './AddAccountForm';
 
 function Accounts({ accounts, onDelete }) {
     const [isAdding, setAdding] = useState(false);
     const stopAdding = () => setAdding(false);
-    if (isAdding) return <AddAccountForm onSaved={stopAdding} onCancel={stopAdding} />;
+    if (isAdding)
+        return (
+            <AddAccountForm onSaved={stopAdding}>
+                <Button kind="link" label="Cancel" onPress={stopAdding} />
+            </AddAccountForm>
+        );
     if (accounts.length === 0) {
         return (
             <Empty
@@ -38,7 +46,7 @@ function Accounts({ accounts, onDelete }) {
                 {accounts.map((account) => (
                     <Row
                         key={account.id}
-                        icon={Landmark}
+                        lead={<Avatar name={shortBankName(account.bankName)} />}
                         title={account.accountName}
                         detail={`${account.bankName} · ${account.accountNumber}`}
                         end={
@@ -68,10 +76,11 @@ function Accounts({ accounts, onDelete }) {
 }
 
 export function BankAccountsScreen() {
-    const query = useBankAccounts();
+    const query = useOverview({ select: ({ bankAccounts }) => bankAccounts });
     const [doomed, setDoomed] = useState(null);
     return (
         <Screen title="Bank accounts" onRefresh={query.refetch}>
+            <OverviewAge />
             <Loaded query={query}>
                 {(accounts) => <Accounts accounts={accounts} onDelete={setDoomed} />}
             </Loaded>

@@ -2,12 +2,26 @@ import { Button } from '../../components/ui';
 import { ConfirmSheet } from './ConfirmSheet';
 import { RefusalNotice } from './RefusalNotice';
 
-/** The foot of a payment form: its last refusal, its button, and the PIN sheet that it opens. */
-export function ConfirmFooter({ confirm, label = 'Continue', disabled, onPress }) {
+/** The foot of a payment form: why it cannot go, its button, and the PIN sheet that it opens. */
+export function ConfirmFooter({
+    confirm,
+    label = 'Continue',
+    disabled,
+    busy,
+    onPress,
+    children,
+    ...notice
+}) {
     return (
         <>
-            <RefusalNotice refusal={confirm.refusal} />
-            <Button label={label} disabled={disabled || !confirm.isOnline} onPress={onPress} />
+            {!confirm.payment && <RefusalNotice refusal={confirm.refusal} {...notice} />}
+            {children}
+            <Button
+                label={label}
+                busy={busy && !confirm.obstacle}
+                disabled={disabled || Boolean(confirm.obstacle)}
+                onPress={onPress}
+            />
             <ConfirmSheet confirm={confirm} />
         </>
     );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { DigitsStep } from '../../components/DigitsStep';
 import { Sheet } from '../../components/Sheet';
-import { Button, Card, Facts, Text } from '../../components/ui';
+import { Button, Card, Facts, Notice, Text } from '../../components/ui';
 import { CheckingNotice } from './CheckingNotice';
 import { useSecondsLeft } from './countdown';
 import { useIntent } from './IntentProvider';
@@ -34,17 +34,20 @@ function PinEntry({ confirm, isSending }) {
 
 export function ConfirmSheet({ confirm }) {
     const { isSending } = useIntent();
-    const { payment, isChecking, isOnline } = confirm;
+    const { payment, isChecking, isOnline, paymentObstacle } = confirm;
     if (!payment) return null;
+    const obstacle = !isChecking && !isSending && paymentObstacle;
     return (
         <Sheet
-            title={isChecking ? 'Your payment' : 'Enter your PIN'}
+            title={isChecking || obstacle ? 'Your payment' : 'Enter your PIN'}
             onClose={isSending ? undefined : confirm.close}
         >
             <Card>
                 <Facts facts={payment.facts} />
             </Card>
-            {isChecking ? (
+            {obstacle && <Notice title="Nothing was sent">{obstacle.message}</Notice>}
+            {!isChecking && !obstacle && <PinEntry confirm={confirm} isSending={isSending} />}
+            {isChecking && (
                 <>
                     <CheckingNotice />
                     <Button
@@ -53,8 +56,6 @@ export function ConfirmSheet({ confirm }) {
                         onPress={() => confirm.open(payment)}
                     />
                 </>
-            ) : (
-                <PinEntry confirm={confirm} isSending={isSending} />
             )}
         </Sheet>
     );

@@ -14,9 +14,10 @@ const IntentContext = createContext(null);
 export const useIntent = () => useContext(IntentContext);
 
 function present(client, { transaction, isEarlier }) {
+    // They are read again once the result is on screen.
+    client.invalidateQueries({ refetchType: 'none' });
     client.setQueryData(keys.transaction(transaction.id), transaction);
     showResult({ id: transaction.id, isFresh: true, isEarlier });
-    client.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'transaction' });
 }
 
 /** Sends payments, and looks for one whose reply was lost, also after a restart. It never resends. */
@@ -27,7 +28,7 @@ export function IntentProvider({ userId, children }) {
     const isLooking = Boolean(inDoubt) && !isSending;
 
     const lookup = useQuery({
-        queryKey: keys.intent(inDoubt?.key),
+        queryKey: keys.intent(inDoubt?.attempt),
         queryFn: () => api.get('/transactions', { idempotencyKey: inDoubt.key }),
         enabled: isLooking,
         staleTime: 0,

@@ -1,12 +1,14 @@
+import { NAIRA } from '@crypto-naira/shared/amounts';
 import { useNavigation } from '@react-navigation/native';
+import { useCanRaiseLimit } from '../../api/queries';
 import { Notice } from '../../components/ui';
-import { RAISE_LIMIT } from '../support/drafts';
 
-const isOverLimit = (refusal) => Boolean(refusal?.code?.endsWith('_LIMIT'));
+export const isOverLimit = (refusal) => Boolean(refusal?.code?.endsWith('_LIMIT'));
 
 /** Why a payment cannot go ahead, with the way out. `offers` are more `[label, onPress]` pairs. */
-export function RefusalNotice({ refusal, offers = [] }) {
+export function RefusalNotice({ refusal, offers = [], more }) {
     const { navigate } = useNavigation();
+    const canRaise = useCanRaiseLimit();
     if (!refusal) return null;
     if (refusal.code === 'QUOTE_EXPIRED') {
         return (
@@ -17,9 +19,13 @@ export function RefusalNotice({ refusal, offers = [] }) {
     }
     const actions = [
         ...offers,
-        isOverLimit(refusal) && ['Raise my limit', () => navigate('Ticket', RAISE_LIMIT)],
+        isOverLimit(refusal) && canRaise && ['Raise my limit', () => navigate('RaiseLimit')],
         refusal.code === 'ACCOUNT_FROZEN' && ['Message support', () => navigate('Support')],
-        refusal.details?.canFund && ['Add naira', () => navigate('Fund')],
+        refusal.details?.currency === NAIRA && ['Add naira', () => navigate('Fund')],
     ];
-    return <Notice actions={actions.filter(Boolean)}>{refusal.message}</Notice>;
+    return (
+        <Notice actions={actions.filter(Boolean)}>
+            {[refusal.message, more].filter(Boolean).join(' ')}
+        </Notice>
+    );
 }

@@ -29,7 +29,9 @@ export function createIntentKeeper(userId) {
     async function saveKey(label) {
         try {
             await restored;
-            const intent = { key: store.getState().inDoubt?.key ?? randomUUID(), label };
+            // What was learnt of an earlier attempt says nothing of this one.
+            const attempt = randomUUID();
+            const intent = { key: store.getState().inDoubt?.key ?? attempt, attempt, label };
             await save(intent);
             return intent;
         } catch {

@@ -1,59 +1,36 @@
-import { formatCrypto, formatNaira } from '@crypto-naira/shared/format';
 import { useNavigation } from '@react-navigation/native';
-import { keys } from '../../api/keys';
-import { useGet, useMe, useWallets } from '../../api/queries';
-import { ReceiptText } from '../../components/icons';
-import { LastUpdated } from '../../components/LastUpdated';
+import { useQueryClient } from '@tanstack/react-query';
+import { useOverview } from '../../api/queries';
+import { HandCoins, ReceiptText } from '../../components/icons';
+import { OverviewAge } from '../../components/LastUpdated';
 import {
     Button,
     Card,
-    Divider,
     Empty,
     Inline,
     Loaded,
     Notice,
+    Row,
     RowGroup,
     Screen,
     Stack,
     Text,
 } from '../../components/ui';
 import { useIsOnline } from '../../stores/connection';
+import { usePreferences } from '../../stores/preferences';
 import { CheckingNotice } from '../confirm/CheckingNotice';
-import { isHeld, isPriced } from '../market/offered';
+import { byHolding, findWallet, isHeld } from '../market/offered';
 import { BellButton } from '../notifications/BellButton';
+import { Arrival } from '../receive/Arrival';
+import { arrivalsIn } from '../receive/latestDeposits';
+import { saleOfDeposit } from '../transactions/nextSale';
 import { TransactionRow } from '../transactions/TransactionRow';
+import { Balances, Holdings } from './Balances';
 import { QuickActions } from './QuickActions';
 
-function Amount({ label, kobo, variant }) {
-    return (
-        <Stack gap="xs">
-            <Text variant="label" tone="quiet">
-                {label}
-            </Text>
-            <Text
-                aria-label={`${label} ${formatNaira(kobo)}`}
-                role="heading"
-                variant={variant}
-                figures
-            >
-                {formatNaira(kobo)}
-            </Text>
-        </Stack>
-    );
-}
+const RECENT_ROWS = 5;
 
-function Uncounted() {
-    const { data } = useWallets({ refetchInterval: false });
-    const unpriced = data?.wallets.filter((wallet) => isHeld(wallet) && !isPriced(wallet)) ?? [];
-    return unpriced.map(({ assetCode, balance }) => (
-        <Text key={assetCode} variant="small" tone="quiet">
-            Plus {formatCrypto(balance, assetCode)}, which has no price yet
-        </Text>
-    ));
-}
-
-function Section({ title, action, transactions, opens }) {
-    if (transactions.length === 0) return null;
+function Section({ title, action, children }) {
     return (
         <Stack gap="sm">
             <Inline spread>
@@ -62,39 +39,91 @@ function Section({ title, action, transactions, opens }) {
                 </Text>
                 {action}
             </Inline>
-            <RowGroup>
-                {transactions.map((transaction) => (
-                    <TransactionRow key={transaction.id} transaction={transaction} opens={opens} />
-                ))}
-            </RowGroup>
+            {children}
         </Stack>
     );
 }
 
-function Overview({ home: { nairaKobo, cryptoValueKobo, transactions, pending } }) {
+/** The latest deposit, while it waits to be sold. */
+function Landed({ overview }) {
+    const deposit = arrivalsIn(overview, { forMs: 86_400_000 }).find((each) =>
+        saleOfDeposit(each, overview),
+    );
+    return deposit ? (
+        <Card>
+            <Arrival
+                transaction={deposit}
+                wallet={findWallet(overview.wallets, deposit.assetCode)}
+            />
+        </Card>
+    ) : null;
+}
+
+function Summary({ overview }) {
     const { navigate } = useNavigation();
     const isOnline = useIsOnline();
-    const settled = transactions.filter(({ id }) => !pending.some((each) => each.id === id));
+    const isHidden = usePreferences(({ hidesBalances }) => hidesBalances);
+    const { user, transactions, pending, wallets, waitingRequests } = overview;
+    const held = wallets.filter(isHeld).sort(byHolding);
+    const settled = transactions.slice(0, RECENT_ROWS).filter(({ status }) => status !== 'pending');
+    const rows = (listed, opens) => (
+        <RowGroup>
+            {listed.map((transaction) => (
+                <TransactionRow key={transaction.id} {...{ transaction, opens, isHidden }} />
+            ))}
+        </RowGroup>
+    );
     return (
         <>
-            <Card>
-                <Amount label="Crypto value" kobo={cryptoValueKobo} variant="display" />
-                <Uncounted />
-                <Inline spread>
-                    <Amount label="Naira balance" kobo={nairaKobo} variant="title" />
-                    <Button kind="link" label="Add naira" onPress={() => navigate('Fund')} />
-                </Inline>
-                <Divider />
-                <QuickActions />
-            </Card>
-            <Section title="In progress" transactions={pending} opens="Result" />
-            <Section
-                title="Recent"
-                transactions={settled}
-                action={
-                    <Button kind="link" label="See all" onPress={() => navigate('Transactions')} />
-                }
-            />
+            {user.frozen && (
+                <Notice
+                    title="Payments are on hold"
+                    actions={[['Message support', () => navigate('Support')]]}
+                >
+                    You can still receive money.
+                </Notice>
+            )}
+            {!isHidden && <Landed overview={overview} />}
+            <Balances overview={overview} isHidden={isHidden} />
+            <QuickActions />
+            {waitingRequests > 0 && (
+                <RowGroup>
+                    <Row
+                        icon={HandCoins}
+                        tone="waiting"
+                        title={
+                            waitingRequests === 1
+                                ? '1 request to pay'
+                                : `${waitingRequests} requests to pay`
+                        }
+                        onPress={() => navigate('Requests', { box: 'received' })}
+                    />
+                </RowGroup>
+            )}
+            {pending.length > 0 && (
+                <Section title="In progress">
+                    {rows(pending.slice(0, RECENT_ROWS), 'Result')}
+                </Section>
+            )}
+            {held.length > 0 && (
+                <Section title="Your coins">
+                    <Holdings wallets={held} isHidden={isHidden} />
+                </Section>
+            )}
+            {settled.length > 0 && (
+                <Section
+                    title="Recent"
+                    action={
+                        <Button
+                            kind="link"
+                            label="See all"
+                            onPress={() => navigate('Transactions')}
+                        />
+                    }
+                >
+                    {rows(settled)}
+                </Section>
+            )}
             {transactions.length === 0 && (
                 <Empty
                     icon={ReceiptText}
@@ -109,29 +138,20 @@ function Overview({ home: { nairaKobo, cryptoValueKobo, transactions, pending } 
     );
 }
 
-export function HomeScreen({ navigation }) {
-    const me = useMe().data;
-    const query = useGet(keys.home, '/home', {
-        refetchInterval: ({ state }) => (state.data?.pending.length ? 3000 : 30_000),
-    });
+export function HomeScreen() {
+    const client = useQueryClient();
+    const query = useOverview();
+    const name = query.data?.user.fullName.split(' ')[0];
     return (
         <Screen
             tab
-            title={me ? `Hi, ${me.fullName.split(' ')[0]}` : 'Home'}
+            title={name ? `Hi, ${name}` : 'Home'}
             action={<BellButton />}
-            onRefresh={query.refetch}
+            onRefresh={() => client.invalidateQueries()}
         >
             <CheckingNotice dismissible />
-            {me?.frozen && (
-                <Notice
-                    title="Payments are on hold"
-                    actions={[['Message support', () => navigation.navigate('Support')]]}
-                >
-                    You can still receive money.
-                </Notice>
-            )}
-            <LastUpdated query={query} />
-            <Loaded query={query}>{(home) => <Overview home={home} />}</Loaded>
+            <OverviewAge />
+            <Loaded query={query}>{(overview) => <Summary overview={overview} />}</Loaded>
         </Screen>
     );
 }

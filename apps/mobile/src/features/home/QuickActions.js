@@ -21,8 +21,8 @@ const ACTIONS = [
     { route: 'Send', icon: Send, tone: 'info', movesMoney: true },
     { route: 'Requests', label: 'Request', icon: HandCoins, tone: 'info', movesMoney: true },
     { route: 'Bills', icon: Zap, tone: 'waiting', movesMoney: true },
-    { route: 'Calculator', icon: Calculator, tone: 'neutral' },
-    { route: 'Support', icon: LifeBuoy, tone: 'neutral' },
+    { route: 'Calculator', icon: Calculator, tone: 'waiting' },
+    { route: 'Support', icon: LifeBuoy, tone: 'info' },
 ];
 
 export function QuickActions() {

@@ -2,7 +2,7 @@ import { Notice } from '../../components/ui';
 
 /** Why an asset cannot be traded now, or null if it can. `market` comes from usePrice. */
 export function marketProblem(asset, { isUnavailable, isPaused }) {
-    if (asset.priced === false)
+    if (!asset.priced)
         return [
             `${asset.code} has no price yet`,
             'Your balance is safe. Trading starts when it has one.',

@@ -1,15 +1,15 @@
-import { useWallets } from '../../api/queries';
+import { useOverview } from '../../api/queries';
 import { Clock } from '../../components/icons';
 import { Empty, Loaded, Screen } from '../../components/ui';
-import { isListed } from './offered';
+import { byHolding, isListed } from './offered';
 
 /**
- * Renders the screen `children(holdings, query)` with the wallets on offer. While there are none, it
+ * Renders the screen `children(overview, query)` with the wallets on offer. While there are none, it
  * renders the loading, error or empty state under the same title.
  */
 export function WithWallets({ children, ...screen }) {
-    const query = useWallets();
-    const wallets = query.data?.wallets.filter(isListed) ?? [];
+    const query = useOverview();
+    const wallets = query.data?.wallets.filter(isListed).sort(byHolding) ?? [];
     if (wallets.length > 0) return children({ ...query.data, wallets }, query);
     return (
         <Screen {...screen}>

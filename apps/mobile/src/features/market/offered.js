@@ -1,10 +1,11 @@
 import { isMoreThan } from '@crypto-naira/shared/amounts';
 
-// What the app offers for a wallet. One saved for offline use may lack `priced` and `networks`,
-// and loses nothing until the API has said so.
+// What the app offers for a wallet.
 
-export const isPriced = ({ asset }) => asset.priced !== false;
-export const canReceive = ({ networks }) => networks?.length !== 0;
+export const USUAL_COIN = 'USDT';
+
+export const isPriced = ({ asset }) => asset.priced;
+export const canReceive = ({ networks }) => networks.length > 0;
 export const isHeld = ({ balance }) => balance !== '0';
 export const isListed = (wallet) => isPriced(wallet) || isHeld(wallet);
 
@@ -18,6 +19,12 @@ export function canSell(wallet, amount) {
 
 export const findWallet = (wallets, code) => wallets.find(({ assetCode }) => assetCode === code);
 
-/** The first of those that are worth the most. */
-export const mostValuable = (wallets) =>
-    wallets.reduce((best, each) => (each.valueKobo > best.valueKobo ? each : best));
+/** What is held comes first, by its worth, and then the coin that most people use. */
+export function byHolding(one, other) {
+    const isUsual = ({ assetCode }) => assetCode === USUAL_COIN;
+    return (
+        other.valueKobo - one.valueKobo ||
+        isHeld(other) - isHeld(one) ||
+        isUsual(other) - isUsual(one)
+    );
+}

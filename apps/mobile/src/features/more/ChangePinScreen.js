@@ -1,16 +1,20 @@
 import { useState } from 'react';
 import { api } from '../../api/client';
 import { DigitsStep } from '../../components/DigitsStep';
-import { Notice, Screen, Text } from '../../components/ui';
-import { NewPinSteps } from '../auth/NewPinSteps';
+import { Screen, Text } from '../../components/ui';
+import { useRetriable } from '../../hooks/useRetriable';
+import { NewPinSteps, checkPin } from '../auth/NewPinSteps';
 
 export function ChangePinScreen({ navigation }) {
-    const [{ oldPin, problem }, setState] = useState({});
-    const change = (newPin) =>
-        api.post('/auth/pin/change', { oldPin, newPin }).then(
-            () => navigation.popTo('Security', { hasNewPin: true }),
-            ({ message }) => setState({ problem: message }),
+    const [oldPin, setOldPin] = useState(null);
+    const attempt = useRetriable();
+    async function change(newPin) {
+        await attempt(
+            () => api.post('/auth/pin/change', { oldPin, newPin }),
+            () => checkPin(newPin),
         );
+        navigation.popTo('Security', { done: 'Your new PIN is set.' });
+    }
     return (
         <Screen title="Change PIN">
             {oldPin ? (
@@ -21,9 +25,8 @@ export function ChangePinScreen({ navigation }) {
                     <DigitsStep
                         pin
                         label="Current PIN"
-                        onEntered={(pin) => setState({ oldPin: pin })}
+                        onEntered={(pin) => checkPin(pin).then(() => setOldPin(pin))}
                     />
-                    {problem && <Notice>{problem}</Notice>}
                 </>
             )}
         </Screen>

@@ -1,27 +1,26 @@
 import { formatNaira } from '@crypto-naira/shared/format';
 import { View } from 'react-native';
-import { useLimits } from '../../api/queries';
+import { useCanRaiseLimit, useLimits } from '../../api/queries';
 import { LastUpdated } from '../../components/LastUpdated';
-import { Button, Card, Facts, Loaded, Screen, Text } from '../../components/ui';
+import { Amount, Button, Card, Facts, Loaded, Screen, Text } from '../../components/ui';
 import { radius, themedStyles } from '../../theme';
-import { RAISE_LIMIT } from '../support/drafts';
 
-function Limits({ limits: { tier, perTxKobo, dailyKobo, usedTodayKobo, leftTodayKobo } }) {
+function Limits({ limits }) {
+    const { tier, perTxKobo, dailyKobo, usedTodayKobo, billsTodayKobo, leftTodayKobo } = limits;
     const styles = useStyles();
     return (
         <Card>
             <Text variant="label" tone="quiet">
                 Left today
             </Text>
-            <Text variant="display" figures>
-                {formatNaira(leftTodayKobo)}
-            </Text>
+            <Amount variant="display">{formatNaira(leftTodayKobo)}</Amount>
             <View style={styles.track}>
                 <View style={[styles.left, { width: `${(leftTodayKobo / dailyKobo) * 100}%` }]} />
             </View>
             <Facts
                 facts={[
                     ['Used today', formatNaira(usedTodayKobo)],
+                    ['Bills today', formatNaira(billsTodayKobo)],
                     ['Per day', formatNaira(dailyKobo)],
                     ['Per transaction', formatNaira(perTxKobo)],
                     ['Tier', String(tier)],
@@ -39,13 +38,16 @@ export function LimitsScreen({ navigation }) {
             <Loaded query={query}>{(limits) => <Limits limits={limits} />}</Loaded>
             <Text variant="small" tone="quiet">
                 Sales, buys, transfers and requests that you pay count toward the day, which starts
-                at midnight in Lagos. Bills and money coming in do not.
+                at midnight in Lagos. Bills have a total of their own, and money coming in has no
+                limit.
             </Text>
-            <Button
-                kind="secondary"
-                label="Raise my limit"
-                onPress={() => navigation.navigate('Ticket', RAISE_LIMIT)}
-            />
+            {useCanRaiseLimit() && (
+                <Button
+                    kind="secondary"
+                    label="Raise my limit"
+                    onPress={() => navigation.navigate('RaiseLimit')}
+                />
+            )}
         </Screen>
     );
 }

@@ -5,6 +5,7 @@ import { AskSheet } from '../../components/AskSheet';
 import {
     Bell,
     Calculator,
+    FileText,
     Gauge,
     HandCoins,
     Landmark,
@@ -13,7 +14,9 @@ import {
     ShieldCheck,
     User,
 } from '../../components/icons';
+import { LegalLinks } from '../../components/LegalLinks';
 import {
+    Avatar,
     Card,
     Inline,
     Loaded,
@@ -23,7 +26,6 @@ import {
     Screen,
     Stack,
     Text,
-    Tile,
 } from '../../components/ui';
 
 const PLACES = [
@@ -35,19 +37,24 @@ const PLACES = [
         detail: 'Where your sales are paid',
     },
     { route: 'Requests', icon: HandCoins, title: 'Requests', detail: 'Sent and received' },
+    { route: 'Statement', icon: FileText, title: 'Statement', detail: 'As a PDF or a CSV' },
     { route: 'Limits', icon: Gauge, title: 'Limits', detail: 'What you can move today' },
-    { route: 'Security', icon: ShieldCheck, title: 'Security', detail: 'PIN and phone unlock' },
+    {
+        route: 'Security',
+        icon: ShieldCheck,
+        title: 'Security',
+        detail: 'PIN, password and devices',
+    },
     { route: 'Notifications', icon: Bell, title: 'Notifications', detail: 'What has happened' },
     { route: 'Calculator', icon: Calculator, title: 'Calculator', detail: 'Work out a trade' },
     { route: 'Support', icon: LifeBuoy, title: 'Support', detail: 'Message our team' },
 ];
 
 function Identity({ me: { fullName, username, tier } }) {
-    const letters = fullName.split(' ', 2).map(([letter]) => letter.toUpperCase());
     return (
         <Card>
             <Inline gap="lg">
-                <Tile letters={letters.join('')} size={52} />
+                <Avatar name={fullName} size={52} />
                 <Stack gap="xs" fill>
                     <Text variant="heading">{fullName}</Text>
                     <Inline wrap>
@@ -81,6 +88,7 @@ export function MoreScreen({ navigation }) {
                     onPress={() => setLeaving(true)}
                 />
             </RowGroup>
+            <LegalLinks />
             {isLeaving && (
                 <AskSheet
                     title="Sign out?"

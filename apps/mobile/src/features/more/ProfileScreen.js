@@ -10,7 +10,8 @@ import { useApiForm } from '../../hooks/useApiForm';
 function Profile({ me, onSaved }) {
     const client = useQueryClient();
     const form = useApiForm(profileSchema, { username: me.username }, async (values) => {
-        client.setQueryData(keys.me, await api.patch('/me', values));
+        await api.patch('/me', values);
+        await client.invalidateQueries({ queryKey: keys.overview });
         onSaved();
     });
     return (
@@ -43,6 +44,18 @@ export function ProfileScreen({ navigation }) {
             <Loaded query={useMe()}>
                 {(me) => <Profile me={me} onSaved={navigation.goBack} />}
             </Loaded>
+            <Button
+                kind="link"
+                label="Correct my name"
+                onPress={() =>
+                    navigation.navigate('Ticket', { text: 'Please correct my name to ' })
+                }
+            />
+            <Button
+                kind="danger"
+                label="Close account"
+                onPress={() => navigation.navigate('CloseAccount')}
+            />
         </Screen>
     );
 }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { Switch } from 'react-native';
 import { keys } from '../../api/keys';
-import { KeyRound, RotateCcw, ShieldCheck } from '../../components/icons';
+import { KeyRound, Lock, RotateCcw, ShieldCheck, Smartphone } from '../../components/icons';
 import { Notice, Row, RowGroup, Screen } from '../../components/ui';
 import { canUnlockDevice, unlockDevice } from '../../platform/deviceUnlock';
 import { usePreferences } from '../../stores/preferences';
@@ -20,7 +20,7 @@ export function SecurityScreen({ navigation, route }) {
     const canUnlock = useQuery({ queryKey: keys.deviceUnlock, queryFn: canUnlockDevice }).data;
     return (
         <Screen title="Security">
-            {route.params?.hasNewPin && <Notice tone="good">Your new PIN is set.</Notice>}
+            {route.params?.done && <Notice tone="good">{route.params.done}</Notice>}
             <RowGroup>
                 <Row
                     icon={KeyRound}
@@ -33,6 +33,18 @@ export function SecurityScreen({ navigation, route }) {
                     title="Forgot PIN"
                     detail="Use your password and a code"
                     onPress={() => navigation.navigate('ForgotPin')}
+                />
+                <Row
+                    icon={Lock}
+                    title="Change password"
+                    detail="Signs out your other phones"
+                    onPress={() => navigation.navigate('ChangePassword')}
+                />
+                <Row
+                    icon={Smartphone}
+                    title="Devices"
+                    detail="See where you are signed in"
+                    onPress={() => navigation.navigate('Devices')}
                 />
                 <Row
                     icon={ShieldCheck}

@@ -1,50 +1,68 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { X } from '../../components/icons';
-import { IconButton, Text, Touchable } from '../../components/ui';
+import { Button, IconButton, Text, Touchable } from '../../components/ui';
+import { useAnnouncement } from '../../platform/announce';
+import { rootNavigation } from '../../stores/rootNavigation';
 import { RAISED, radius, space, themedStyles } from '../../theme';
-import { useInbox } from './inbox';
-import { createLocalNotifier } from './localNotifier';
+import { useIntent } from '../confirm/IntentProvider';
+import { subjectOf, useInbox } from './inbox';
+import { useNews } from './useNews';
 
-const SHOWN_MS = 4000;
+const SHOWN_MS = 6000;
+/** Under the header, so that it never covers Back. */
+const BELOW_HEADER = 60;
 
-/** Shows each notification as it arrives, and refreshes whatever it may have changed. */
+const useOpenId = () =>
+    useSyncExternalStore(
+        (onChange) => rootNavigation.addListener('state', onChange),
+        () => rootNavigation.isReady() && rootNavigation.getCurrentRoute().params?.id,
+    );
+
+/** Shows each notification as it arrives. One about what is on screen is only marked as read. */
 export function ArrivalBanner() {
     const styles = useStyles();
-    const client = useQueryClient();
-    const inbox = useInbox();
+    const { open, sellNowFor, markRead } = useInbox();
     const [message, setMessage] = useState(null);
+    useNews(setMessage);
+    // The notice of a payment can come before its reply does.
+    const { isSending } = useIntent();
+    const openId = useOpenId();
+    const isSeen = Boolean(message && openId) && subjectOf(message)[1]?.id === openId;
 
     useEffect(() => {
-        const notifier = createLocalNotifier();
-        notifier.onMessage((arrived) => {
-            setMessage(arrived);
-            client.invalidateQueries();
-        });
-        return notifier.register();
-    }, [client]);
-
-    useEffect(() => {
-        const timer = message && setTimeout(setMessage, SHOWN_MS, null);
+        if (!message || isSending) return;
+        if (isSeen) markRead([message.id]);
+        const timer = setTimeout(setMessage, isSeen ? 0 : SHOWN_MS, null);
         return () => clearTimeout(timer);
-    }, [message]);
+    }, [message, isSeen, isSending, markRead]);
 
-    if (!message) return null;
-    function open() {
+    if (!message || isSeen || isSending) return null;
+    const leaving = (act) => () => {
         setMessage(null);
-        inbox.open(message);
-    }
+        act?.(message);
+    };
+    const sellNow = sellNowFor(message);
     return (
         <View role="status" aria-live="polite" style={styles.banner}>
-            <Touchable style={styles.words} onPress={open}>
-                <Text variant="strong">{message.title}</Text>
-                <Text variant="small" tone="quiet" numberOfLines={1}>
-                    {message.body}
-                </Text>
+            <Touchable style={styles.words} onPress={leaving(open)}>
+                <Words {...message} />
             </Touchable>
-            <IconButton label="Dismiss" icon={X} onPress={() => setMessage(null)} />
+            {sellNow && <Button kind="link" label="Sell now" onPress={leaving(sellNow)} />}
+            <IconButton label="Dismiss" icon={X} onPress={leaving()} />
         </View>
+    );
+}
+
+function Words({ title, body }) {
+    useAnnouncement(`${title}. ${body}`);
+    return (
+        <>
+            <Text variant="strong">{title}</Text>
+            <Text variant="small" tone="quiet" numberOfLines={2}>
+                {body}
+            </Text>
+        </>
     );
 }
 
@@ -52,7 +70,7 @@ const useStyles = themedStyles((colors) => ({
     banner: {
         ...RAISED,
         position: 'absolute',
-        top: space.xs,
+        top: BELOW_HEADER,
         left: space.md,
         right: space.md,
         flexDirection: 'row',
@@ -61,5 +79,5 @@ const useStyles = themedStyles((colors) => ({
         borderColor: colors.outline,
         backgroundColor: colors.card,
     },
-    words: { flex: 1, paddingVertical: space.sm, paddingLeft: space.lg },
+    words: { flex: 1, paddingVertical: space.sm, paddingLeft: space.lg, paddingRight: space.sm },
 }));

@@ -14,12 +14,12 @@ const END = 6;
 
 function Address({ address }) {
     const end = (text) => (
-        <Text variant="strong" tone="good">
+        <Text variant="code" tone="good" style={styles.end}>
             {text}
         </Text>
     );
     return (
-        <Text center selectable style={styles.address}>
+        <Text variant="code" center selectable style={styles.address}>
             {end(address.slice(0, END))}
             {address.slice(END, -END)}
             {end(address.slice(-END))}
@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
         borderRadius: radius.sm,
         backgroundColor: 'white',
     },
+    end: { fontWeight: 'bold' },
     // Narrow enough that every network's address breaks into two fair lines.
     address: { alignSelf: 'center', width: 236 },
 });

@@ -4,7 +4,7 @@ import { CircleAlert, CircleCheck, Clock } from '../../components/icons';
 import { Inline, Stack, Text, Tile } from '../../components/ui';
 import { radius, space, themedStyles } from '../../theme';
 import { isTooSmall } from '../market/offered';
-import { HelpButton, SellNowButton, useCanSellNow } from '../transactions/actions';
+import { HelpButton, NextSaleButton } from '../transactions/actions';
 import { STATUSES, mainAmount, networkOf, progressOf } from '../transactions/describe';
 import { formatWait } from './wait';
 
@@ -28,7 +28,7 @@ function Confirming({ transaction, wallet }) {
     const styles = useStyles();
     const { deposit } = transaction;
     const share = Math.min(deposit.confirmations / deposit.requiredConfirmations, 1);
-    const offer = wallet?.networks?.find(({ network }) => network === deposit.network);
+    const offer = wallet?.networks.find(({ network }) => network === deposit.network);
     return (
         <>
             <Summary transaction={transaction} icon={Clock} state="is confirming">
@@ -69,7 +69,7 @@ function Credited({ transaction, wallet }) {
                 {nairaKobo > 0 && `Worth ${formatNaira(nairaKobo)} · `}
                 {networkOf(deposit)}
             </Summary>
-            {useCanSellNow(transaction) && <SellNowButton transaction={transaction} />}
+            <NextSaleButton transaction={transaction} />
             {wallet && isTooSmall(wallet, cryptoAmount) && (
                 <Text variant="small" tone="quiet">
                     The smallest sale is {formatCrypto(wallet.asset.minTrade, assetCode)}.

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { useOverview } from '../../api/queries';
 import { LastUpdated } from '../../components/LastUpdated';
 import { Sheet } from '../../components/Sheet';
 import { Button, Card, Inline, Stack, Text } from '../../components/ui';
@@ -8,7 +9,7 @@ import { useIsOnline } from '../../stores/connection';
 import { useColors } from '../../theme';
 import { findWallet } from '../market/offered';
 import { Arrival } from './Arrival';
-import { useArrivals } from './useArrivals';
+import { arrivalsIn } from './latestDeposits';
 
 function Watching({ query }) {
     const { mark } = useColors();
@@ -44,7 +45,8 @@ function AllArrivals({ count, children }) {
 
 /** The foot of Receive, which stays in view: the deposit that matters most now. */
 export function Arrivals({ wallets }) {
-    const { arrivals, query } = useArrivals(wallets);
+    const query = useOverview();
+    const arrivals = arrivalsIn(query.data);
     const show = (transaction) => (
         <Arrival transaction={transaction} wallet={findWallet(wallets, transaction.assetCode)} />
     );
@@ -53,7 +55,7 @@ export function Arrivals({ wallets }) {
             <Stack aria-live="polite">
                 {arrivals.length > 0 ? show(arrivals[0]) : <Watching query={query} />}
             </Stack>
-            {arrivals.length > 0 && <LastUpdated query={query} />}
+            <LastUpdated query={query} />
             {arrivals.length > 1 && (
                 <AllArrivals count={arrivals.length}>
                     {arrivals.map((transaction) => (

@@ -1,38 +1,29 @@
 import { formatNaira } from '@crypto-naira/shared/format';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useLimits, useWallets } from '../../api/queries';
+import { useLimits } from '../../api/queries';
 import { CircleAlert, QrCode } from '../../components/icons';
-import { Empty, Loaded, Notice, Screen } from '../../components/ui';
+import { Empty, Notice, Screen } from '../../components/ui';
 import { AssetChips } from '../market/AssetChips';
-import { canReceive, findWallet, isHeld, mostValuable } from '../market/offered';
+import { canReceive, findWallet, isHeld } from '../market/offered';
 import { WithWallets } from '../market/WithWallets';
-import { RAISE_LIMIT } from '../support/drafts';
 import { AddressCard } from './AddressCard';
 import { Arrivals } from './Arrivals';
 import { NetworkChoice } from './NetworkChoice';
-
-const MOST_RECEIVED = 'USDT';
-
-function likeliestAsset(wallets) {
-    const open = wallets.filter(canReceive);
-    const first = findWallet(open, MOST_RECEIVED) ?? open[0] ?? wallets[0];
-    return mostValuable([first, ...open]).assetCode;
-}
 
 function SellingLimit() {
     const { navigate } = useNavigation();
     const limits = useLimits().data;
     if (limits?.tier !== 1) return null;
     return (
-        <Notice tone="info" actions={[['Raise my limit', () => navigate('Ticket', RAISE_LIMIT)]]}>
+        <Notice tone="info" actions={[['Raise my limit', () => navigate('RaiseLimit')]]}>
             You can receive any amount, and sell up to {formatNaira(limits.perTxKobo)} at a time and{' '}
             {formatNaira(limits.dailyKobo)} a day.
         </Notice>
     );
 }
 
-function Destination({ assetCode, networks }) {
+function WhereToSend({ assetCode, networks }) {
     const [wanted, setWanted] = useState();
     const chosen = networks.find(({ network }) => network === wanted) ?? networks[0];
     if (!chosen) {
@@ -57,10 +48,9 @@ function Destination({ assetCode, networks }) {
 
 function Receive({ wallets, askedCode }) {
     // An asset that is taken off offer stays chosen, so that no other's address takes its place.
-    const [assetCode, chooseAsset] = useState(() => askedCode ?? likeliestAsset(wallets));
-    const networksQuery = useWallets({
-        select: (holdings) => findWallet(holdings.wallets, assetCode).networks,
-    });
+    const [assetCode, chooseAsset] = useState(
+        askedCode ?? (wallets.find(canReceive) ?? wallets[0]).assetCode,
+    );
     return (
         <Screen title={`Receive ${assetCode}`} footer={<Arrivals wallets={wallets} />}>
             <AssetChips
@@ -68,9 +58,10 @@ function Receive({ wallets, askedCode }) {
                 chosen={{ assetCode }}
                 onChange={chooseAsset}
             />
-            <Loaded query={networksQuery}>
-                {(networks) => <Destination assetCode={assetCode} networks={networks} />}
-            </Loaded>
+            <WhereToSend
+                assetCode={assetCode}
+                networks={findWallet(wallets, assetCode)?.networks ?? []}
+            />
         </Screen>
     );
 }

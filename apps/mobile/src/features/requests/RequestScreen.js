@@ -1,5 +1,5 @@
-import { formatNaira } from '@crypto-naira/shared/format';
 import { formatLagosDate } from '@crypto-naira/shared/lagosTime';
+import { sumsOf } from '@crypto-naira/shared/requests';
 import { openBrowserAsync } from 'expo-web-browser';
 import { useState } from 'react';
 import { api } from '../../api/client';
@@ -7,21 +7,35 @@ import { keys } from '../../api/keys';
 import { useGet } from '../../api/queries';
 import { AskSheet } from '../../components/AskSheet';
 import { CopyButton } from '../../components/CopyButton';
-import { Share2 } from '../../components/icons';
-import { Button, Card, Facts, Loaded, Pill, Screen, Stack, Text } from '../../components/ui';
+import { Info, Share2 } from '../../components/icons';
+import {
+    Amount,
+    Button,
+    Card,
+    Facts,
+    Loaded,
+    Notice,
+    Pill,
+    Screen,
+    Stack,
+    Text,
+} from '../../components/ui';
 import { shareText } from '../../platform/share';
 import { useSession } from '../../stores/session';
 import { ConfirmFooter } from '../confirm/ConfirmFooter';
-import { useNairaPayment } from '../confirm/useNairaPayment';
-import { REQUEST_STATUSES } from './status';
+import { nairaPayment } from '../confirm/nairaPayment';
+import { useConfirm } from '../confirm/useConfirm';
+import { RequestDeposits } from './RequestDeposits';
+import { pillOf, requesterOf } from './status';
 
-function ShareLink({ request: { shareUrl, nairaKobo, description } }) {
+function ShareLink({ request }) {
+    const { shareUrl, usdCents, description } = request;
     return (
         <Card>
             <Text variant="small" tone="quiet">
-                Anyone with this link can pay by bank transfer.
+                Anyone with this link can pay {usdCents ? 'in USDT or USDC' : 'by bank transfer'}.
             </Text>
-            <Text variant="label" selectable>
+            <Text variant="code" selectable>
                 {shareUrl}
             </Text>
             {shareText && (
@@ -30,7 +44,7 @@ function ShareLink({ request: { shareUrl, nairaKobo, description } }) {
                     label="Share link"
                     onPress={() =>
                         shareText(
-                            `Please pay ${formatNaira(nairaKobo)} for ${description}: ${shareUrl}`,
+                            `Please pay ${sumsOf(request).left} for ${description}: ${shareUrl}`,
                         )
                     }
                 />
@@ -66,52 +80,74 @@ function CloseButton({ id, verb }) {
 }
 
 function Summary({ request, isOwn }) {
-    const { nairaKobo, receivedKobo, description, status, dueDate, createdAt } = request;
+    const { description, status, dueDate, createdAt } = request;
+    const { asked, received, left } = sumsOf(request);
     const facts = [
-        isOwn ? ['Asked of', request.payerLabel] : ['Asked by', request.requesterName],
-        ['Received so far', receivedKobo > 0 && formatNaira(receivedKobo)],
+        isOwn ? ['Asked of', request.payerLabel] : ['Asked by', requesterOf(request)],
+        ['Received so far', received],
+        ['Left to pay', received && status === 'open' && left],
         ['Due', dueDate && formatLagosDate(dueDate)],
         ['Made', formatLagosDate(createdAt)],
     ];
     return (
         <Card>
             <Stack gap="sm" center>
-                <Text variant="display" figures>
-                    {formatNaira(nairaKobo)}
-                </Text>
+                <Amount variant="display">{asked}</Amount>
                 <Text center>{description}</Text>
-                <Pill {...REQUEST_STATUSES[status]} />
+                <Pill {...pillOf(request)} />
             </Stack>
             <Facts facts={facts} />
         </Card>
     );
 }
 
+function PayFooter({ request }) {
+    const { id, status, description, shareUrl } = request;
+    const body = {
+        type: 'request_payment',
+        requestId: id,
+        nairaKobo: request.nairaKobo - request.receivedKobo,
+    };
+    const problem = status === 'open' ? null : { message: `This request is already ${status}.` };
+    const confirm = useConfirm({ ...body, isToUser: true, problem }, id);
+    if (problem && !confirm.payment) return null;
+    const facts = [
+        ['To', requesterOf(request)],
+        ['For', description],
+    ];
+    const offers = [
+        confirm.obstacle &&
+            confirm.isOnline && ['Pay by bank transfer', () => openBrowserAsync(shareUrl)],
+    ];
+    return (
+        <ConfirmFooter
+            confirm={confirm}
+            label="Pay"
+            offers={offers}
+            onPress={() => confirm.open(nairaPayment('payment', facts, body))}
+        />
+    );
+}
+
 export function RequestScreen({ route }) {
     const { id } = route.params;
     const query = useGet(keys.request(id), `/requests/${id}`);
-    const payment = useNairaPayment(() => query.refetch());
     const request = query.data;
     const isOwn = useSession(({ session }) => session?.userId) === request?.requesterId;
     const isOpen = request?.status === 'open';
-
-    const pay = () =>
-        payment.pay({
-            what: 'payment',
-            nairaKobo: request.nairaKobo - request.receivedKobo,
-            facts: [
-                ['To', request.requesterName],
-                ['For', request.description],
-            ],
-            body: { type: 'request_payment', requestId: id },
-        });
-    const footer = !isOwn && (isOpen || payment.refusal) && (
-        <ConfirmFooter confirm={payment} label="Pay" disabled={!isOpen} onPress={pay} />
-    );
     return (
-        <Screen title="Request" onRefresh={query.refetch} footer={footer}>
+        <Screen title="Request" onRefresh={query.refetch}>
             <Loaded query={query}>{() => <Summary request={request} isOwn={isOwn} />}</Loaded>
+            <RequestDeposits id={id} />
             {isOpen && isOwn && <ShareLink request={request} />}
+            {isOpen && !isOwn && (
+                <Notice tone={request.hasPaidBefore ? 'neutral' : 'waiting'} icon={Info}>
+                    {request.hasPaidBefore
+                        ? `You have paid @${request.requesterUsername} before.`
+                        : `You have never paid @${request.requesterUsername}. Anyone can use any name, so check the username.`}
+                </Notice>
+            )}
+            {request && !isOwn && <PayFooter request={request} />}
             {isOpen && <CloseButton id={id} verb={isOwn ? 'Cancel' : 'Decline'} />}
         </Screen>
     );

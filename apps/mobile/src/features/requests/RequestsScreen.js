@@ -1,29 +1,26 @@
-import { formatNaira } from '@crypto-naira/shared/format';
+import { sumsOf } from '@crypto-naira/shared/requests';
 import { useState } from 'react';
 import { keys } from '../../api/keys';
 import { usePages } from '../../api/queries';
 import { HandCoins } from '../../components/icons';
-import { Button, Chips, Empty, ListScreen, Pill, Row, Text } from '../../components/ui';
-import { REQUEST_STATUSES } from './status';
+import { Amount, Avatar, Button, Chips, Empty, ListScreen, Pill, Row } from '../../components/ui';
+import { pillOf, requesterOf } from './status';
 
 const BOXES = [
     ['sent', 'Sent'],
     ['received', 'Received'],
 ];
 
-export function RequestsScreen({ navigation }) {
-    const [box, setBox] = useState('sent');
+export function RequestsScreen({ navigation, route }) {
+    const [box, setBox] = useState(route.params?.box ?? 'sent');
     const query = usePages(keys.requests(box), 'requests', { box });
     const renderRow = (request) => (
         <Row
-            title={box === 'sent' ? request.payerLabel : request.requesterName}
-            value={
-                <Text variant="strong" figures>
-                    {formatNaira(request.nairaKobo)}
-                </Text>
-            }
+            lead={<Avatar name={box === 'sent' ? request.payerLabel : request.requesterName} />}
+            title={box === 'sent' ? request.payerLabel : requesterOf(request)}
+            value={<Amount>{sumsOf(request).asked}</Amount>}
             detail={request.description}
-            badge={<Pill {...REQUEST_STATUSES[request.status]} />}
+            badge={<Pill {...pillOf(request)} />}
             onPress={() => navigation.navigate('Request', { id: request.id })}
         />
     );

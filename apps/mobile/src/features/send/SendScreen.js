@@ -5,10 +5,12 @@ import { FormField, NairaField } from '../../components/Form';
 import { Chips, Screen } from '../../components/ui';
 import { useApiForm } from '../../hooks/useApiForm';
 import { AccountFields, NO_ACCOUNT, useAccountLookup } from '../banks/AccountFields';
-import { payeeFacts } from '../banks/accounts';
-import { BankWarning } from '../banks/BankWarning';
+import { describeAccount, payeeFacts } from '../banks/accounts';
+import { BankWarning } from '../banks/BankHealth';
 import { ConfirmFooter } from '../confirm/ConfirmFooter';
-import { useNairaPayment } from '../confirm/useNairaPayment';
+import { nairaPayment, useBalanceHint, useEntered } from '../confirm/nairaPayment';
+import { useConfirm } from '../confirm/useConfirm';
+import { Payees } from './Payees';
 import { UserField, useUserLookup } from './UserField';
 
 const asForm = (schema) => schema.omit({ pin: true }).extend({ nairaKobo: typedNaira });
@@ -24,29 +26,34 @@ const BLANK = { recipient: '', ...NO_ACCOUNT, nairaKobo: '', note: '' };
 
 export function SendScreen() {
     const [type, setType] = useState('transfer_user');
-    const payment = useNairaPayment();
+    const isToUser = type === 'transfer_user';
     const form = useApiForm(SCHEMAS[type], BLANK);
+    const { values, nairaKobo } = useEntered(form);
+    const confirm = useConfirm(
+        { type, nairaKobo, isToUser, payoutKobo: isToUser ? undefined : nairaKobo },
+        [type, values],
+    );
     const user = useUserLookup(form, 'recipient');
     const holder = useAccountLookup(form);
-    const isToUser = type === 'transfer_user';
     const payee = isToUser
         ? user.found && [['To', user.label]]
         : holder.account && payeeFacts(holder.account);
 
-    const review = (values) =>
-        payment.pay({
-            what: 'transfer',
-            nairaKobo: values.nairaKobo,
-            facts: [...payee, ['Note', values.note]],
-            body: { type, ...values },
-        });
+    const review = (checked) =>
+        confirm.open(
+            nairaPayment('transfer', [...payee, ['Note', checked.note]], {
+                type,
+                ...checked,
+                ...(isToUser && { recipientId: user.found.id }),
+            }),
+        );
 
     return (
         <Screen
             title="Send money"
             footer={
                 <ConfirmFooter
-                    confirm={payment}
+                    confirm={confirm}
                     label="Send"
                     disabled={!payee}
                     onPress={form.handleSubmit(review)}
@@ -60,8 +67,23 @@ export function SendScreen() {
                 <AccountFields form={form} holder={holder} />
             )}
             {!isToUser && holder.account && <BankWarning bank={holder.account} />}
-            <NairaField form={form} hint={payment.balanceHint} />
+            <NairaField form={form} hint={useBalanceHint()} />
             <FormField form={form} name="note" label="Note (optional)" autoCapitalize="sentences" />
+            {!payee && (
+                <Payees
+                    which={({ kind }) => kind === (isToUser ? 'user' : 'bank')}
+                    nameOf={(each) =>
+                        isToUser
+                            ? [each.fullName, `@${each.username}`]
+                            : [each.accountName, describeAccount(each)]
+                    }
+                    onChoose={({ username, bankCode, accountNumber }) =>
+                        form.fill(
+                            isToUser ? { recipient: `@${username}` } : { bankCode, accountNumber },
+                        )
+                    }
+                />
+            )}
         </Screen>
     );
 }

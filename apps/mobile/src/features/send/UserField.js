@@ -2,8 +2,8 @@ import { userLookupSchema } from '@crypto-naira/shared/schemas/payments';
 import { useWatch } from 'react-hook-form';
 import { FormField } from '../../components/Form';
 import { LookupResult } from '../../components/LookupResult';
-import { useDebounced } from '../../hooks/useDebounced';
 import { useLookup } from '../../hooks/useLookup';
+import { useHasPaused } from '../../hooks/useTypingPause';
 
 /** Finds the user that a form's field names. */
 export function useUserLookup(form, name) {
@@ -11,7 +11,7 @@ export function useUserLookup(form, name) {
     const { data, error } = userLookupSchema.safeParse({ handle });
     const lookup = useLookup('/users/lookup', data);
     const typingError =
-        useDebounced(handle) && handle.length >= 8 ? error?.issues[0].message : undefined;
+        useHasPaused(handle) && handle.length >= 8 ? error?.issues[0].message : undefined;
     return {
         ...lookup,
         typingError,

@@ -44,7 +44,7 @@ export function Message({ message: { from, text, imageUrl, createdAt } }) {
     return (
         <View style={[styles.bubble, styles[from]]}>
             {imageUrl && <Photo url={imageUrl} />}
-            <Text selectable>{text}</Text>
+            {text !== '' && <Text selectable>{text}</Text>}
             <Text variant="tiny" tone="quiet">
                 {from === 'agent' ? 'Support' : 'You'} · {formatLagosDateTime(createdAt)}
             </Text>

@@ -3,6 +3,7 @@ import { keys } from '../../api/keys';
 import { usePages } from '../../api/queries';
 import { LifeBuoy } from '../../components/icons';
 import { Button, Empty, ListScreen, Pill, Row } from '../../components/ui';
+import { Questions } from './Questions';
 import { TICKET_STATUSES } from './status';
 
 export function SupportScreen({ navigation }) {
@@ -27,6 +28,9 @@ export function SupportScreen({ navigation }) {
             renderRow={renderRow}
             empty={empty}
             footer={<Button label="New ticket" onPress={() => navigation.navigate('Ticket')} />}
-        />
+            groupOf={() => 'Your tickets'}
+        >
+            <Questions />
+        </ListScreen>
     );
 }

@@ -1,39 +1,40 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { api } from '../../api/client';
 import { keys } from '../../api/keys';
-import { useGet } from '../../api/queries';
+import { useGet, usePages } from '../../api/queries';
 import { Card, Facts, Loaded, Pill, Screen, Text } from '../../components/ui';
-import { jpegPart } from '../../platform/filePart';
 import { Composer } from './Composer';
 import { Message } from './Message';
+import { postWithPhoto } from './photos';
 import { TICKET_STATUSES } from './status';
 
-const UPLOAD = { timeout: 60_000, headers: { 'Content-Type': 'multipart/form-data' } };
-
-async function post(path, { photo, ...fields }) {
-    if (!photo) return api.post(path, fields);
-    const form = new FormData();
-    for (const [name, value] of Object.entries(fields)) form.append(name, value ?? '');
-    form.append('image', await jpegPart(photo));
-    return api.post(path, form, UPLOAD);
+/** The id of the ticket that is still going on about a transaction. */
+function useTicketAbout(transactionRef) {
+    const { data } = usePages(
+        [...keys.tickets, transactionRef],
+        'tickets',
+        { transactionRef },
+        { enabled: Boolean(transactionRef) },
+    );
+    return data?.find(({ status }) => status !== 'closed')?.id;
 }
 
 /** A ticket's thread. Without an `id`, its first message opens a new ticket. */
 export function TicketScreen({ navigation, route }) {
-    const { id, text, transactionRef } = route.params ?? {};
+    const { text, transactionRef } = route.params ?? {};
+    const goingId = useTicketAbout(transactionRef);
+    const id = route.params?.id ?? goingId;
     const client = useQueryClient();
     const scroller = useRef(null);
     const query = useGet(keys.ticket(id), `/tickets/${id}`, {
         enabled: Boolean(id),
-        refetchInterval: 10_000,
     });
     const reference = query.data?.transactionRef ?? transactionRef;
 
-    async function send(message) {
-        const ticket = await (id
-            ? post(`/tickets/${id}/messages`, message)
-            : post('/tickets', { ...message, transactionRef }));
+    async function send(message, headers) {
+        const ticket = await (route.params?.id
+            ? postWithPhoto(`/tickets/${id}/messages`, message, headers)
+            : postWithPhoto('/tickets', { ...message, transactionRef }, headers));
         client.setQueryData(keys.ticket(ticket.id), ticket);
         client.invalidateQueries({ queryKey: keys.tickets });
         navigation.setParams({ id: ticket.id });

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { Chips, Screen } from '../../components/ui';
-import { AssetChips, useChosenWallet } from '../market/AssetChips';
+import { useChosenWallet } from '../market/AssetChips';
 import { MarketNotice } from '../market/MarketNotice';
 import { WithWallets } from '../market/WithWallets';
-import { AmountFields, Breakdown } from './AmountFields';
+import { proceedsOf } from './review';
+import { TradeFields } from './TradeFields';
 import { useAmounts } from './useAmounts';
 
 const SIDES = [
@@ -11,24 +12,23 @@ const SIDES = [
     ['sell', 'Sell'],
 ];
 
-function Calculator({ wallets }) {
+function Calculation({ wallets }) {
     const [side, setSide] = useState('buy');
-    const [wallet, chooseAsset] = useChosenWallet(wallets, wallets[0].assetCode);
+    const [wallet, chooseAsset] = useChosenWallet(wallets, 'BTC');
     const amounts = useAmounts(side, wallet.asset);
-    const shown = { side, assetCode: wallet.assetCode, trade: amounts.preview };
-
-    function changeSide(chosen) {
-        // A purchase has no payout, so the naira value stands in for it.
-        if (amounts.typed.field === 'payoutKobo') amounts.type('nairaKobo', amounts.typed.text);
-        setSide(chosen);
-    }
+    const trade = amounts.preview;
+    const facts = [
+        ['You receive', trade && proceedsOf({ ...trade, side, ...wallet }), { strong: true }],
+    ];
     return (
         <Screen title="Calculator">
-            <Chips label="Direction" options={SIDES} value={side} onChange={changeSide} />
-            <AssetChips wallets={wallets} chosen={wallet} onChange={chooseAsset} />
-            <MarketNotice asset={wallet.asset} market={amounts} />
-            <AmountFields {...shown} amounts={amounts} />
-            <Breakdown {...shown} price={amounts.price} />
+            <Chips label="Direction" options={SIDES} value={side} onChange={setSide} />
+            <TradeFields
+                {...{ side, wallets, wallet, amounts, trade, facts }}
+                onAsset={chooseAsset}
+            >
+                <MarketNotice asset={wallet.asset} market={amounts} />
+            </TradeFields>
         </Screen>
     );
 }
@@ -36,7 +36,7 @@ function Calculator({ wallets }) {
 export function CalculatorScreen() {
     return (
         <WithWallets title="Calculator">
-            {({ wallets }) => <Calculator wallets={wallets} />}
+            {({ wallets }) => <Calculation wallets={wallets} />}
         </WithWallets>
     );
 }

@@ -1,41 +1,21 @@
-import { isMoreThan, toNairaText } from '@crypto-naira/shared/amounts';
-import { formatCrypto, formatNaira, formatRate } from '@crypto-naira/shared/format';
-import { limitRefusal } from '@crypto-naira/shared/limits';
+import { formatNaira, formatShortCrypto } from '@crypto-naira/shared/format';
+import { tradeFeeKobo } from '@crypto-naira/shared/pricing';
 import { useNavigation } from '@react-navigation/native';
-import { useLimits } from '../../api/queries';
 import { Button, Notice, Screen, Text } from '../../components/ui';
 import { useIsOnline } from '../../stores/connection';
-import { ConfirmSheet } from '../confirm/ConfirmSheet';
+import { ConfirmFooter } from '../confirm/ConfirmFooter';
 import { hasRunOut, useSecondsLeft } from '../confirm/countdown';
-import { RefusalNotice } from '../confirm/RefusalNotice';
+import { isOverLimit } from '../confirm/RefusalNotice';
 import { useConfirm } from '../confirm/useConfirm';
-import { shortOfNaira } from '../confirm/useNairaPayment';
-import { AssetChips, useChosenWallet } from '../market/AssetChips';
-import { MarketNotice, marketProblem } from '../market/MarketNotice';
-import { canReceive } from '../market/offered';
-import { AmountFields, Breakdown, proceedsOf } from './AmountFields';
+import { useChosenWallet } from '../market/AssetChips';
+import { marketProblem } from '../market/MarketNotice';
+import { canReceive, isHeld } from '../market/offered';
+import { reviewOf } from './review';
+import { TradeFields } from './TradeFields';
 import { useAmounts } from './useAmounts';
 import { useQuote } from './useQuote';
 
-const SIDES = {
-    sell: {
-        title: 'Sell',
-        noun: 'sale',
-        balance: (wallet) => formatCrypto(wallet.balance, wallet.assetCode),
-        cost: (quote) => formatCrypto(quote.cryptoAmount, quote.assetCode),
-        shortfall: (trade, wallet) =>
-            isMoreThan(trade.cryptoAmount, wallet.balance)
-                ? { message: `That is more than your balance of ${SIDES.sell.balance(wallet)}.` }
-                : null,
-    },
-    buy: {
-        title: 'Buy',
-        noun: 'purchase',
-        balance: (_wallet, nairaKobo) => formatNaira(nairaKobo),
-        cost: (quote) => formatNaira(quote.nairaKobo),
-        shortfall: (trade, _wallet, nairaKobo) => shortOfNaira(trade.nairaKobo, nairaKobo),
-    },
-};
+const TITLES = { sell: 'Sell', buy: 'Buy' };
 
 function Countdown({ countdown }) {
     const secondsLeft = useSecondsLeft(countdown);
@@ -55,112 +35,105 @@ function NothingToSell({ wallet }) {
         `${route} ${assetCode}`,
         () => navigate(route, { assetCode }),
     ]);
-    return (
-        <Notice tone="info" actions={actions}>
-            You have no {assetCode} to sell yet.
-        </Notice>
-    );
+    return <Notice tone="info" actions={actions}>{`You have no ${assetCode} to sell yet.`}</Notice>;
+}
+
+/** For a trade over a limit: why, in naira, and the most that would go through, if any would. */
+function limitHelp(side, trade, { details: { maxKobo } }, amounts) {
+    const most = { kobo: side === 'sell' ? maxKobo - tradeFeeKobo(maxKobo) : maxKobo };
+    return {
+        more:
+            side === 'sell' && `With its fee, this sale counts as ${formatNaira(trade.nairaKobo)}.`,
+        offers: [
+            most.kobo > 0 &&
+                amounts.previewOf(most) && [
+                    `${TITLES[side]} ${formatNaira(maxKobo)}`,
+                    () => amounts.fill(most),
+                ],
+        ],
+    };
 }
 
 /**
- * The Buy and Sell form. `order` is `{path, body, facts}`, what the side adds to a quote to confirm
- * it, or null while that is not ready. `children` go under the amounts.
+ * The Buy and Sell form. `order` is `{path, body, facts, proceedsLabel, isPayout}`: what the side
+ * adds to a quote. It has no `path` until it is ready. `children` go under the amounts.
  */
-export function TradeForm({ side, holdings, start = {}, order, children }) {
-    const words = SIDES[side];
-    const [wallet, chooseAsset] = useChosenWallet(holdings.wallets, start.assetCode);
-    const { asset, assetCode } = wallet;
-    const limits = useLimits().data;
-    const amounts = useAmounts(side, asset, start.cryptoAmount);
+export function TradeForm({
+    side,
+    overview: { wallets, nairaKobo, limits },
+    start = {},
+    order,
+    children,
+}) {
+    const isSale = side === 'sell';
+    const [wallet, chooseAsset] = useChosenWallet(wallets, start.assetCode);
+    const { asset, assetCode, balance } = wallet;
+    const amounts = useAmounts(side, asset, start);
 
-    const isTradable = useIsOnline() && !marketProblem(asset, amounts);
-    const { quote, quoteError, renew } = useQuote(isTradable ? amounts.input : undefined);
-    const confirm = useConfirm(({ code }) => code?.startsWith('QUOTE_') && renew());
-
-    const trade = quote ?? amounts.preview;
-    const obstacle =
-        trade &&
-        (words.shortfall(trade, wallet, holdings.nairaKobo) ??
-            (limits && limitRefusal(side, trade.nairaKobo, limits)));
-    const maxKobo = obstacle?.details?.maxKobo;
-    const offers = [
-        maxKobo > 0 && [
-            `${words.title} ${formatNaira(maxKobo)}`,
-            () => amounts.type('nairaKobo', toNairaText(maxKobo)),
-        ],
-        !obstacle && quoteError && ['Try again', renew],
-    ];
-
-    function review() {
-        if (hasRunOut(quote.countdown)) return confirm.refuse({ code: 'QUOTE_EXPIRED' });
-        confirm.open({
-            path: order.path,
-            body: { ...order.body, quoteId: quote.id },
-            label: `${words.noun} of ${formatCrypto(quote.cryptoAmount, assetCode)}`,
-            countdown: quote.countdown,
-            facts: [
-                [side === 'sell' ? 'You sell' : 'You pay', words.cost(quote)],
-                ['Rate and fee', `${formatRate(quote.rateNgn)} · ${formatNaira(quote.feeKobo)}`],
-                ...order.facts,
-                proceedsOf(side, assetCode, quote),
-            ],
-        });
-    }
-
-    function changeAsset(code) {
-        chooseAsset(code);
-        amounts.forgetCrypto();
-    }
-
-    const footer = (
-        <>
-            <RefusalNotice
-                refusal={obstacle ?? quoteError ?? confirm.refusal}
-                offers={offers.filter(Boolean)}
-            />
-            {quote && !obstacle && order && <Countdown countdown={quote.countdown} />}
-            {quote && !obstacle && !order && (
-                <Text variant="label" tone="quiet" center>
-                    Save a bank account to continue.
-                </Text>
-            )}
-            <Button
-                label="Confirm"
-                busy={isTradable && Boolean(trade) && !quote && !quoteError && !obstacle}
-                disabled={!quote || Boolean(obstacle) || !order}
-                onPress={review}
-            />
-        </>
+    const closed = marketProblem(asset, amounts);
+    const { quote, quoteError, renew } = useQuote(
+        useIsOnline() && !closed ? amounts.input : undefined,
     );
-    const sellAll = side === 'sell' && wallet.balance !== '0' && (
-        <Button
-            kind="link"
-            label="Sell all"
-            onPress={() => amounts.type('cryptoAmount', wallet.balance)}
-        />
+    const trade = quote ?? amounts.preview;
+    const needs = {
+        type: side,
+        nairaKobo: trade?.nairaKobo,
+        cost: isSale ? [trade?.cryptoAmount, assetCode] : undefined,
+        payoutKobo: order.isPayout ? (trade?.payoutKobo ?? 0) : undefined,
+        problem: closed ? { message: closed.join('. ') } : quoteError,
+    };
+    const confirm = useConfirm(
+        needs,
+        [amounts.typed, assetCode, order.body],
+        ({ code }) => code?.startsWith('QUOTE_') && renew(),
+    );
+    const review = () =>
+        hasRunOut(quote.countdown)
+            ? confirm.refuse({ code: 'QUOTE_EXPIRED' })
+            : confirm.open(reviewOf(quote, order));
+
+    const status = order.path ? (
+        <Countdown countdown={quote?.countdown} />
+    ) : (
+        <Text variant="label" tone="quiet" center>
+            Say where to pay you, to continue.
+        </Text>
+    );
+    const footer = (
+        <ConfirmFooter
+            confirm={confirm}
+            label="Confirm"
+            busy={Boolean(trade) && !quote}
+            disabled={!quote || !order.path}
+            onPress={review}
+            {...(isOverLimit(confirm.obstacle) &&
+                limitHelp(side, trade, confirm.obstacle, amounts))}
+        >
+            {quote && !confirm.obstacle && status}
+        </ConfirmFooter>
     );
     return (
-        <Screen title={words.title} footer={footer}>
-            <AssetChips wallets={holdings.wallets} chosen={wallet} onChange={changeAsset} />
-            <MarketNotice asset={asset} market={amounts} />
-            {side === 'sell' && wallet.balance === '0' && <NothingToSell wallet={wallet} />}
-            <AmountFields
-                side={side}
-                assetCode={assetCode}
-                amounts={amounts}
-                trade={trade}
-                hint={`Balance ${words.balance(wallet, holdings.nairaKobo)}`}
-                end={sellAll}
-            />
-            {children}
-            <Breakdown
-                side={side}
-                assetCode={assetCode}
-                price={amounts.price}
-                trade={trade}
-                more={[['Limit left today', limits && formatNaira(limits.leftTodayKobo)]]}
-            />
-            <ConfirmSheet confirm={confirm} />
+        <Screen title={TITLES[side]} footer={footer}>
+            <TradeFields
+                {...{ side, wallets, wallet, amounts, trade }}
+                onAsset={chooseAsset}
+                proceedsLabel={order.proceedsLabel}
+                hint={`Balance ${isSale ? formatShortCrypto(balance, assetCode) : formatNaira(nairaKobo)}`}
+                action={
+                    isSale &&
+                    isHeld(wallet) && (
+                        <Button
+                            kind="link"
+                            label="Sell all"
+                            onPress={() => amounts.fill({ cryptoAmount: balance })}
+                        />
+                    )
+                }
+                facts={[['Limit left today', formatNaira(limits.leftTodayKobo)]]}
+            >
+                {isSale && !isHeld(wallet) && <NothingToSell wallet={wallet} />}
+                {children}
+            </TradeFields>
         </Screen>
     );
 }

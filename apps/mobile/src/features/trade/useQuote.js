@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api } from '../../api/client';
 import { keys } from '../../api/keys';
-import { useDebounced } from '../../hooks/useDebounced';
+import { useHasPaused } from '../../hooks/useTypingPause';
 import { startStopwatch } from '../../platform/stopwatch';
 
 async function fetchQuote(input) {
@@ -17,7 +17,7 @@ async function fetchQuote(input) {
 /** The quote for `input`, fetched when typing pauses. It changes only with the input or by `renew`. */
 export function useQuote(input) {
     const [round, setRound] = useState(0);
-    const isSettled = useDebounced(input ?? null);
+    const isSettled = useHasPaused(input ?? null);
     const { data, error } = useQuery({
         queryKey: keys.quote({ ...input, round }),
         queryFn: () => fetchQuote(input),
@@ -25,6 +25,8 @@ export function useQuote(input) {
         staleTime: 'static',
         gcTime: 0,
         retry: false,
+        // A refusal goes by itself once its cause does.
+        refetchInterval: ({ state }) => state.status === 'error' && 3000,
     });
     return { quote: data, quoteError: error, renew: () => setRound((last) => last + 1) };
 }

@@ -1,9 +1,10 @@
-import { formatCrypto, formatNaira, formatPowerToken } from '@crypto-naira/shared/format';
+import { formatNaira, formatPowerToken, formatShortCrypto } from '@crypto-naira/shared/format';
 import { formatDebit, reversalTitle } from '@crypto-naira/shared/transactions';
-import { useWallets } from '../../api/queries';
+import { useOverview } from '../../api/queries';
 import { CopyButton } from '../../components/CopyButton';
 import { CircleAlert, CircleCheck, Clock, RotateCcw } from '../../components/icons';
-import { Card, Notice, Pill, Stack, Text, Tile } from '../../components/ui';
+import { Amount, Card, Notice, Pill, Stack, Text, Tile } from '../../components/ui';
+import { describeAccount } from '../banks/accounts';
 import { STATUSES, mainAmount } from './describe';
 import { Timeline } from './Timeline';
 
@@ -12,8 +13,28 @@ const ICONS = { pending: Clock, completed: CircleCheck, failed: CircleAlert, rev
 function headline(transaction) {
     const { status, bank, bill } = transaction;
     if (status === 'reversed') return reversalTitle(transaction);
-    if (!(bank ?? bill)) return transaction.title;
+    if (!(bank ?? bill)) return STATUSES[status].label;
     return status === 'completed' ? 'Paid' : 'On its way';
+}
+
+function partyLine({
+    type,
+    status,
+    direction,
+    counterparty,
+    cryptoAmount,
+    assetCode,
+    rateNgn,
+    bank,
+}) {
+    const party = bank ? `${bank.accountName}, ${describeAccount(bank)}` : counterparty;
+    if (party)
+        return `${direction === 'in' ? 'From' : status === 'reversed' ? 'Meant for' : 'To'} ${party}`;
+    if (rateNgn)
+        return type === 'buy'
+            ? `For ${formatShortCrypto(cryptoAmount, assetCode)}`
+            : 'To your naira balance';
+    return direction === 'in' ? 'To your wallet' : 'From your wallet';
 }
 
 function Reversal({ transaction }) {
@@ -21,11 +42,13 @@ function Reversal({ transaction }) {
         data: holdings,
         isFetchedAfterMount,
         isError,
-    } = useWallets({ refetchOnMount: 'always' });
+    } = useOverview({ refetchOnMount: 'always' });
     const wallet = holdings?.wallets.find(({ assetCode }) => assetCode === transaction.assetCode);
     const balance =
         holdings &&
-        (wallet ? formatCrypto(wallet.balance, wallet.assetCode) : formatNaira(holdings.nairaKobo));
+        (wallet
+            ? formatShortCrypto(wallet.balance, wallet.assetCode)
+            : formatNaira(holdings.nairaKobo));
     // Until it has been read again, the balance is the one from before the refund.
     const now = isFetchedAfterMount && !isError ? ` Your balance is ${balance}.` : '';
     return (
@@ -51,11 +74,8 @@ function PowerToken({ token }) {
 
 /** Where a transaction's money is now, and how it got there. */
 export function Outcome({ transaction, isSlow }) {
-    const { status, direction, counterparty, token, bill } = transaction;
+    const { status, direction, token, tokenDue, bill } = transaction;
     const isReversed = status === 'reversed';
-    const party =
-        counterparty &&
-        `${direction === 'in' ? 'From' : isReversed ? 'Meant for' : 'To'} ${counterparty}`;
     return (
         <>
             <Stack gap="sm" center>
@@ -63,16 +83,13 @@ export function Outcome({ transaction, isSlow }) {
                 <Text role="heading" aria-live="polite" variant="heading" center>
                     {headline(transaction)}
                 </Text>
-                <Text variant="display" center figures>
+                <Amount variant="hero">
                     {isReversed ? formatDebit(transaction) : mainAmount(transaction)}
-                </Text>
+                </Amount>
                 <Text variant="small" tone="quiet" center>
-                    {party ??
-                        (transaction.type === 'buy'
-                            ? `For ${formatCrypto(transaction.cryptoAmount, transaction.assetCode)}`
-                            : 'To your wallet')}
+                    {partyLine(transaction)}
                 </Text>
-                <Pill {...STATUSES[status]} />
+                {(transaction.bank ?? bill) && <Pill {...STATUSES[status]} />}
             </Stack>
             {isReversed && <Reversal transaction={transaction} />}
             {isSlow && status === 'pending' && direction === 'out' && (
@@ -85,6 +102,11 @@ export function Outcome({ transaction, isSlow }) {
                 </Notice>
             )}
             {token && !isReversed && <PowerToken token={token} />}
+            {tokenDue && (
+                <Notice tone="waiting" title="Your token is on its way">
+                    We will show it here, and tell you, as soon as the provider sends it.
+                </Notice>
+            )}
             <Timeline transaction={transaction} />
         </>
     );

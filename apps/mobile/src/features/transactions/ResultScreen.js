@@ -1,64 +1,68 @@
 import { useEffect, useState } from 'react';
-import { Button, Facts, Loaded, Notice, Screen } from '../../components/ui';
+import { Button, Facts, Inline, Loaded, Notice, Screen } from '../../components/ui';
 import { useElapsed } from '../../hooks/useElapsed';
 import { buzz } from '../../platform/haptics';
 import { startStopwatch } from '../../platform/stopwatch';
-import {
-    HelpButton,
-    ReceiptButton,
-    SellAgainButton,
-    SellNowButton,
-    canSellAgain,
-    useCanSellNow,
-} from './actions';
+import { HelpButton, NextSaleButton, ReceiptButton, useNextSale } from './actions';
 import { Outcome } from './Outcome';
 import { useLiveTransaction } from './useLiveTransaction';
 
 const SLOW_AFTER_MS = 8000;
 const BUZZES = { completed: 'success', reversed: 'warning' };
 
+function whatHappened({ title, type, status, direction, bank, bill }) {
+    if (status !== 'completed' && direction === 'out') return `${title} ${status}`;
+    return type !== 'sell' && (bank ?? bill) ? `${title} paid` : title;
+}
+
 export function ResultScreen({ navigation, route }) {
     const { id, known, isFresh, isEarlier } = route.params;
     const query = useLiveTransaction(id, known);
+    const transaction = query.data;
     const [opened] = useState(startStopwatch);
     const isSlow = useElapsed(opened, (ms) => !isFresh || ms > SLOW_AFTER_MS);
-    const canSellNow = useCanSellNow(query.data);
-    const status = query.data?.status;
+    const canSellNow = Boolean(useNextSale(transaction) && transaction.deposit);
+    const status = transaction?.status;
     useEffect(() => {
         if (BUZZES[status]) buzz(BUZZES[status]);
     }, [status]);
 
-    const done = () => navigation.popTo('Tabs', { screen: 'Home' });
-    const details = (
-        <Button
-            kind="link"
-            label="Details"
-            onPress={() => navigation.replace('Transaction', { id })}
-        />
-    );
     const footer = (
         <>
-            {canSellNow && <SellNowButton transaction={query.data} />}
-            <Button kind={canSellNow ? 'secondary' : 'primary'} label="Done" onPress={done} />
+            {canSellNow && <NextSaleButton transaction={transaction} />}
+            <Button
+                kind={canSellNow ? 'secondary' : 'primary'}
+                label="Done"
+                onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+            />
         </>
     );
     return (
-        <Screen title="Result" action={details} footer={footer}>
+        <Screen title={transaction ? whatHappened(transaction) : 'Your payment'} footer={footer}>
             {isEarlier && (
                 <Notice tone="info" title="This is your earlier payment">
                     It had reached us after all, so the one that you just confirmed was not sent.
                 </Notice>
             )}
             <Loaded query={query}>
-                {(transaction) => (
+                {() => (
                     <>
                         <Outcome transaction={transaction} isSlow={isSlow} />
                         <Facts facts={[['Reference', transaction.reference]]} />
-                        <ReceiptButton transaction={transaction} />
-                        {canSellAgain(transaction) && (
-                            <SellAgainButton transaction={transaction} kind="secondary" />
-                        )}
-                        {status !== 'completed' && <HelpButton transaction={transaction} />}
+                        <Inline wrap>
+                            <ReceiptButton transaction={transaction} />
+                            {!canSellNow && (
+                                <NextSaleButton grow kind="secondary" transaction={transaction} />
+                            )}
+                        </Inline>
+                        <Inline gap="xxl" wrap center>
+                            <Button
+                                kind="link"
+                                label="Details"
+                                onPress={() => navigation.replace('Transaction', { id })}
+                            />
+                            {status !== 'completed' && <HelpButton transaction={transaction} />}
+                        </Inline>
                     </>
                 )}
             </Loaded>

@@ -1,12 +1,6 @@
+import { useMe } from '../../api/queries';
 import { Card, Facts, Loaded, Screen } from '../../components/ui';
-import {
-    HelpButton,
-    ReceiptButton,
-    SellAgainButton,
-    SellNowButton,
-    canSellAgain,
-    useCanSellNow,
-} from './actions';
+import { HelpButton, NextSaleButton, ReceiptButton, useNextSale } from './actions';
 import { factsOf } from './describe';
 import { Outcome } from './Outcome';
 import { useLiveTransaction } from './useLiveTransaction';
@@ -14,11 +8,8 @@ import { useLiveTransaction } from './useLiveTransaction';
 export function TransactionScreen({ route }) {
     const query = useLiveTransaction(route.params.id, route.params.known);
     const transaction = query.data;
-    const nextStep = useCanSellNow(transaction) ? (
-        <SellNowButton transaction={transaction} />
-    ) : (
-        transaction && canSellAgain(transaction) && <SellAgainButton transaction={transaction} />
-    );
+    const me = useMe().data;
+    const nextStep = useNextSale(transaction) && <NextSaleButton transaction={transaction} />;
     return (
         <Screen
             title="Transaction"
@@ -31,7 +22,7 @@ export function TransactionScreen({ route }) {
                     <>
                         <Outcome transaction={transaction} isSlow />
                         <Card>
-                            <Facts facts={factsOf(transaction)} />
+                            <Facts facts={factsOf(transaction, me)} />
                         </Card>
                         <ReceiptButton transaction={transaction} />
                     </>

@@ -1,11 +1,12 @@
+import { formatLagosDate } from '@crypto-naira/shared/lagosTime';
 import { useState } from 'react';
-import { keys } from '../../api/keys';
-import { usePages } from '../../api/queries';
-import { ReceiptText } from '../../components/icons';
+import { DateField } from '../../components/DateField';
+import { CalendarDays, FileText, ReceiptText } from '../../components/icons';
 import { LastUpdated } from '../../components/LastUpdated';
-import { Chips, Empty, ListScreen, Text } from '../../components/ui';
-import { STATUSES } from './describe';
+import { Chips, Empty, Field, IconButton, ListScreen, Text } from '../../components/ui';
+import { usePausedValue } from '../../hooks/useTypingPause';
 import { TransactionRow } from './TransactionRow';
+import { useHistory } from './useHistory';
 
 const TYPES = [
     [undefined, 'All types'],
@@ -20,47 +21,80 @@ const TYPES = [
 ];
 const STATUS_OPTIONS = [
     [undefined, 'Any status'],
-    ...Object.entries(STATUSES).map(([status, { label }]) => [status, label]),
+    ['pending', 'Pending'],
+    ['completed', 'Completed'],
+    // A payment that fails is reversed at once.
+    ['failed,reversed', 'Failed'],
+    ['reversed', 'Reversed'],
 ];
 
-export function TransactionsScreen() {
+export function TransactionsScreen({ navigation }) {
     const [filters, setFilters] = useState({});
-    const query = usePages(keys.transactions(filters), 'transactions', filters);
-    const empty =
-        filters.type || filters.status ? (
-            <Empty
-                icon={ReceiptText}
-                title="Nothing matches"
-                action="Clear filters"
-                onAction={() => setFilters({})}
-            >
-                You have no transactions of that kind.
-            </Empty>
-        ) : (
-            <Empty icon={ReceiptText} title="No transactions yet">
-                Receive crypto or add naira to get started.
-            </Empty>
-        );
+    const [hasDates, setHasDates] = useState(false);
+    const control = (name) => ({
+        value: filters[name],
+        onChange: (value) => setFilters({ ...filters, [name]: value ?? undefined }),
+    });
+    const query = useHistory({ ...filters, q: usePausedValue(filters.q?.trim() || undefined) });
+
+    function toggleDates() {
+        setHasDates(!hasDates);
+        setFilters({ ...filters, from: undefined, to: undefined });
+    }
+    const empty = Object.values(filters).some(Boolean) ? (
+        <Empty
+            icon={ReceiptText}
+            title="Nothing matches"
+            action="Clear filters"
+            onAction={() => setFilters({})}
+        >
+            Try fewer words, or other dates.
+        </Empty>
+    ) : (
+        <Empty
+            icon={ReceiptText}
+            title="No transactions yet"
+            action="Receive crypto"
+            onAction={() => navigation.navigate('Receive')}
+        >
+            Receive crypto or add naira to get started.
+        </Empty>
+    );
     return (
         <ListScreen
             tab
             title="Transactions"
+            action={
+                <IconButton
+                    label="Statement"
+                    icon={FileText}
+                    onPress={() => navigation.navigate('Statement')}
+                />
+            }
             query={query}
             empty={empty}
-            renderRow={(transaction) => <TransactionRow transaction={transaction} />}
+            groupOf={({ createdAt }) => formatLagosDate(createdAt)}
+            renderRow={(transaction) => <TransactionRow transaction={transaction} isTimed />}
         >
-            <Chips
-                label="Type"
-                options={TYPES}
-                value={filters.type}
-                onChange={(type) => setFilters({ ...filters, type })}
+            <Field
+                aria-label="Search"
+                placeholder="Name, note or amount"
+                maxLength={140}
+                value={filters.q ?? ''}
+                onChangeText={control('q').onChange}
+                end={
+                    <IconButton
+                        label="Dates"
+                        aria-expanded={hasDates}
+                        icon={CalendarDays}
+                        onPress={toggleDates}
+                    />
+                }
             />
-            <Chips
-                label="Status"
-                options={STATUS_OPTIONS}
-                value={filters.status}
-                onChange={(status) => setFilters({ ...filters, status })}
-            />
+            {hasDates && <DateField label="From" latest={filters.to} {...control('from')} />}
+            {hasDates && <DateField label="To" earliest={filters.from} {...control('to')} />}
+            <Chips label="Type" options={TYPES} {...control('type')} />
+            <Chips label="Status" options={STATUS_OPTIONS} {...control('status')} />
             <LastUpdated query={query} />
             {query.data?.some(({ quiet }) => quiet) && (
                 <Text variant="small" tone="quiet">

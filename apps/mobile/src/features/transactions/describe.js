@@ -3,6 +3,7 @@ import {
     formatNaira,
     formatPowerToken,
     formatRate,
+    formatShortCrypto,
 } from '@crypto-naira/shared/format';
 import { formatLagosDateTime } from '@crypto-naira/shared/lagosTime';
 import { formatDebit } from '@crypto-naira/shared/transactions';
@@ -31,16 +32,24 @@ export const progressOf = ({ confirmations, requiredConfirmations }) =>
     `${Math.min(confirmations, requiredConfirmations)} of ${requiredConfirmations} confirmations`;
 
 /** The amount that the user thinks of it by. */
-export function mainAmount({ type, cryptoAmount, assetCode, payoutKobo, nairaKobo }) {
-    return type === 'deposit_crypto'
-        ? formatCrypto(cryptoAmount, assetCode)
+export function mainAmount({ rateNgn, cryptoAmount, assetCode, payoutKobo, nairaKobo }) {
+    return cryptoAmount && !rateNgn
+        ? formatShortCrypto(cryptoAmount, assetCode)
         : formatNaira(payoutKobo ?? nairaKobo);
 }
 
-function partyFacts({ bank, bill, counterparty, direction }) {
-    if (bank) return payeeFacts(bank);
-    if (!bill) return [[direction === 'in' ? 'From' : 'To', counterparty]];
-    return billFacts(bill);
+function partyFacts({ bank, bill, counterparty, direction }, me) {
+    const own = me && `${me.fullName} (@${me.username})`;
+    if (direction === 'in')
+        return [
+            ['From', counterparty],
+            ['To', own],
+        ];
+    if (bank ?? bill) return [['From', own], ...(bank ? payeeFacts(bank) : billFacts(bill))];
+    return [
+        ['From', own],
+        ['To', counterparty ?? 'Crypto Naira'],
+    ];
 }
 
 export function billFacts({ providerName, customerNumber, customerName, planName }) {
@@ -62,10 +71,15 @@ function tradeFacts({
     feeKobo,
     payoutKobo,
 }) {
-    if (!rateNgn) return [];
+    const crypto = [
+        'Crypto',
+        cryptoAmount && formatCrypto(cryptoAmount, assetCode),
+        { exact: true },
+    ];
+    if (!rateNgn) return [crypto];
     const isReversed = status === 'reversed';
     return [
-        ['Crypto', formatCrypto(cryptoAmount, assetCode)],
+        crypto,
         ['Rate', formatRate(rateNgn)],
         [type === 'sell' ? 'Naira value' : 'Paid', formatNaira(nairaKobo)],
         ['Fee', isReversed ? 'Not charged' : formatNaira(feeKobo)],
@@ -73,15 +87,15 @@ function tradeFacts({
     ];
 }
 
-export function factsOf(transaction) {
+export function factsOf(transaction, me) {
     const { note, token, deposit, reference, sessionId, createdAt } = transaction;
     return [
         ...tradeFacts(transaction),
-        ...partyFacts(transaction),
+        ...partyFacts(transaction, me),
         ['Note', note],
         ['Token', token && formatPowerToken(token)],
         ['Network', deposit && networkOf(deposit)],
-        ['Chain transaction', deposit?.txid],
+        ['Chain transaction', deposit?.txid, { code: true }],
         ['Reference', reference],
         ['NIP session id', sessionId],
         ['Lagos time', formatLagosDateTime(createdAt, { seconds: true })],

@@ -25,7 +25,6 @@ function pollWhilePending(client, id) {
         const everyMs =
             elapsedMs(opened) < FAST_POLL_WINDOW_MS ? HOLD_SECONDS * 1000 : SLOW_POLL_MS;
         timer = setTimeout(poll, everyMs - elapsedMs(asked));
-        if (transaction && transaction.status !== 'pending') client.invalidateQueries();
     }
 
     poll();

@@ -1,4 +1,3 @@
-import { formatNaira } from '@crypto-naira/shared/format';
 import { keys } from '../../api/keys';
 import { useGet } from '../../api/queries';
 import { CopyButton } from '../../components/CopyButton';
@@ -13,7 +12,7 @@ export function FundScreen() {
                 money arrives.
             </Text>
             <Loaded query={query}>
-                {({ virtualAccountNumber, virtualBankName, virtualAccountName, balanceKobo }) => (
+                {({ virtualAccountNumber, virtualBankName, virtualAccountName }) => (
                     <Card>
                         <Text variant="display" center figures selectable>
                             {virtualAccountNumber}
@@ -23,7 +22,6 @@ export function FundScreen() {
                             facts={[
                                 ['Bank', virtualBankName],
                                 ['Account name', virtualAccountName],
-                                ['Your balance', formatNaira(balanceKobo), { strong: true }],
                             ]}
                         />
                     </Card>

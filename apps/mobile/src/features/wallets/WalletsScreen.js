@@ -1,12 +1,12 @@
-import { formatCrypto, formatNaira, formatRate } from '@crypto-naira/shared/format';
+import { formatNaira, formatRate, formatShortCrypto } from '@crypto-naira/shared/format';
 import { midRate } from '@crypto-naira/shared/pricing';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { LastUpdated } from '../../components/LastUpdated';
-import { Button, Card, Facts, Inline, Screen, Stack, Text } from '../../components/ui';
+import { Amount, Button, Card, Facts, Inline, Screen, Stack, Text } from '../../components/ui';
 import { useIsOnline } from '../../stores/connection';
-import { AssetChips, useChosenWallet } from '../market/AssetChips';
+import { AssetChips } from '../market/AssetChips';
 import { MarketNotice, marketProblem } from '../market/MarketNotice';
-import { canReceive, isPriced } from '../market/offered';
+import { canReceive, findWallet, isPriced } from '../market/offered';
 import { usePrice } from '../market/usePrice';
 import { WithWallets } from '../market/WithWallets';
 import { PriceChart } from './PriceChart';
@@ -14,23 +14,25 @@ import { PriceChart } from './PriceChart';
 const FRAME = { tab: true, title: 'Wallets' };
 
 function Wallets({ wallets, query }) {
-    const { navigate } = useNavigation();
-    const [wallet, chooseAsset] = useChosenWallet(wallets);
+    const { navigate, setParams } = useNavigation();
+    const wallet = findWallet(wallets, useRoute().params?.assetCode) ?? wallets[0];
     const { asset, assetCode, balance, valueKobo } = wallet;
-    const market = usePrice(assetCode);
+    const market = usePrice(assetCode, 15_000);
     const canTrade = useIsOnline() && !marketProblem(asset, market);
     return (
         <Screen {...FRAME} onRefresh={query.refetch}>
-            <AssetChips wallets={wallets} chosen={wallet} onChange={chooseAsset} />
+            <AssetChips
+                wallets={wallets}
+                chosen={wallet}
+                onChange={(code) => setParams({ assetCode: code })}
+            />
             <LastUpdated query={query} />
             <Card>
                 <Stack gap="xs">
                     <Text variant="label" tone="quiet">
                         {asset.name} balance
                     </Text>
-                    <Text variant={balance.length > 12 ? 'heading' : 'display'} figures>
-                        {formatCrypto(balance, assetCode)}
-                    </Text>
+                    <Amount variant="display">{formatShortCrypto(balance, assetCode)}</Amount>
                     <Text tone="quiet" figures>
                         {isPriced(wallet)
                             ? `Worth ${formatNaira(valueKobo)}`
