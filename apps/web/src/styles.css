@@ -33,6 +33,12 @@
     .link {
         @apply font-semibold text-brand hover:underline;
     }
+    .warning {
+        @apply rounded-xl bg-amber-100 p-3 font-medium text-amber-900;
+    }
+    .section-title {
+        @apply text-base font-semibold;
+    }
     .page-title {
         @apply text-2xl font-bold tracking-tight;
     }

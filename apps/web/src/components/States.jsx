@@ -26,8 +26,8 @@ export function Rows({ items, empty, children }) {
     if (items.length === 0) return <p className="card text-quiet">{empty}</p>;
     return (
         <ul className="rows">
-            {items.map((item) => (
-                <li key={item.id ?? item.seq} className="space-y-1">
+            {items.map((item, place) => (
+                <li key={item.id ?? item.seq ?? place} className="space-y-1">
                     {children(item)}
                 </li>
             ))}

@@ -1,88 +1,24 @@
-import { formatNaira } from '@crypto-naira/shared/format';
-import { formatLagosDate } from '@crypto-naira/shared/lagosTime';
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { Check, Copy } from 'lucide-react';
+import { useQuery } from '@tanstack/react-query';
 import { Brand, SandboxStrip } from '../components/Brand.jsx';
-import { Facts } from '../components/Facts.jsx';
 import { Loaded, Problem } from '../components/States.jsx';
-import { Status } from '../components/Status.jsx';
 import { request } from '../request.js';
+import { Invoice } from './Invoice.jsx';
 
-function HowToPay({ account, owedKobo }) {
-    const copy = useMutation({
-        mutationFn: () => navigator.clipboard.writeText(account.accountNumber),
-    });
-    if (!account)
-        return (
-            <Problem
-                error={{ message: 'We cannot show the account just now. This page keeps trying.' }}
-            />
-        );
-    return (
-        <section className="card space-y-4">
-            <h2 className="text-base font-semibold">
-                Transfer {formatNaira(owedKobo)} from any bank to
-            </h2>
-            <p className="text-center text-3xl font-bold tabular-nums select-all">
-                {account.accountNumber}
-            </p>
-            <button className="button main w-full" onClick={() => copy.mutate()}>
-                {copy.isSuccess ? <Check size={18} /> : <Copy size={18} />}
-                {copy.isSuccess ? 'Copied' : 'Copy account number'}
-            </button>
-            <Problem
-                error={copy.isError && { message: 'Select the number and copy it by hand.' }}
-            />
-            <Facts
-                facts={[
-                    ['Bank', account.bankName],
-                    ['Account name', account.accountName],
-                ]}
-            />
-            <p className="text-quiet">
-                This account is for this request only. The page updates when your transfer arrives.
-            </p>
-        </section>
-    );
-}
+const WRONG_LINK = {
+    message: 'We know no request at this link. It may be mistyped or cut short: ask for it again.',
+};
 
-function Request({
-    requesterName,
-    nairaKobo,
-    receivedKobo,
-    description,
-    dueDate,
-    status,
-    account,
-}) {
-    return (
-        <>
-            <section className="card space-y-3">
-                <div className="flex items-start justify-between gap-3">
-                    <h1 className="text-base font-semibold">{requesterName} asks for</h1>
-                    <Status of={status} />
-                </div>
-                <p className="text-3xl font-bold tracking-tight tabular-nums">
-                    {formatNaira(nairaKobo)}
-                </p>
-                <Facts
-                    facts={[
-                        ['For', description],
-                        ['Due', dueDate && formatLagosDate(dueDate)],
-                        ['Received', receivedKobo > 0 && formatNaira(receivedKobo)],
-                    ]}
-                />
-            </section>
-            {status === 'open' ? (
-                <HowToPay account={account} owedKobo={nairaKobo - receivedKobo} />
-            ) : (
-                <p role="status" className="card">
-                    {status === 'paid'
-                        ? 'This request is paid. Thank you.'
-                        : `This request is ${status}. Do not pay it.`}
-                </p>
-            )}
-        </>
+const canChange = ({ status, deposits = [] }) =>
+    status === 'open' || deposits.some((deposit) => deposit.status === 'pending');
+
+function Freshness({ query: { data, isError } }) {
+    if (!data || !canChange(data)) return null;
+    return isError ? (
+        <p role="alert" className="warning print:hidden">
+            The connection is lost, so this page may be out of date. A payment arrives all the same.
+        </p>
+    ) : (
+        <p className="text-quiet print:hidden">This page updates as your payment arrives.</p>
     );
 }
 
@@ -90,14 +26,22 @@ export function PayPage({ shareCode }) {
     const query = useQuery({
         queryKey: ['request'],
         queryFn: () => request(`/pay/api/${shareCode}`),
-        refetchInterval: ({ state }) => state.data?.status === 'open' && 3000,
+        enabled: Boolean(shareCode),
+        refetchInterval: ({ state }) => Boolean(state.data) && canChange(state.data) && 3000,
     });
     return (
         <>
             <SandboxStrip mode={query.data?.mode} />
             <main className="mx-auto max-w-md space-y-4 p-5">
                 <Brand />
-                <Loaded query={query}>{(shown) => <Request {...shown} />}</Loaded>
+                <Freshness query={query} />
+                {!shareCode || query.error?.code === 'NOT_FOUND' ? (
+                    <Problem error={WRONG_LINK} />
+                ) : (
+                    <Loaded query={query}>
+                        {(shown) => <Invoice shareCode={shareCode} shown={shown} />}
+                    </Loaded>
+                )}
             </main>
         </>
     );
