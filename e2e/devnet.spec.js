@@ -61,19 +61,13 @@ test("a new user is sent USDT on the node, watches it confirm, and is paid at th
     const devnet = await start(env);
     const phone = phoneOn(page, devnet);
     const contact = newPhoneNumber();
-    await page.goto(devnet.appUrl);
-    await phone.tap('Create account');
-    await phone.fill('Phone number or e-mail', contact);
-    await phone.fill('Password', PASSWORD);
-    await phone.tap('Send code');
-    await phone.enterCode(contact);
-    await phone.fill('Full name', 'New User');
+    await phone.startSignUp(contact);
     await phone.tap('Continue');
     await phone.setPin(PIN);
 
     await phone.tap('Receive');
     await phone.sees('Send only USDT on the Ethereum (ERC20) network');
-    await expect(page.getByRole('radio')).toHaveText(['ETH', 'USDT', 'USDC', /^ERC20/]);
+    await expect(page.getByRole('radio')).toHaveText(['USDT', 'ETH', 'USDC', /^ERC20/]);
     const address = await phone.copy('Copy address');
     const [sent] = await Promise.all([
         devnet.send(`${address} 100`),
@@ -111,6 +105,48 @@ test("a new user is sent USDT on the node, watches it confirm, and is paid at th
         page.getByRole('listitem').filter({ hasText: '₦156,655.19 to Access' }),
     ).toContainText('paid');
     await expect(page.getByRole('button', { name: 'Send crypto' })).toHaveCount(0);
+});
+
+test('a dollar request is paid in two parts on the node, and its requester sells it to their bank', async ({
+    context,
+    page,
+    start,
+}) => {
+    const devnet = await start(await devnetEnv());
+    const user = await devnet.signIn(DEMO);
+    const before = await user.balance();
+    const phone = phoneOn(page, devnet);
+    await phone.signIn({ phone: DEMO.contact }, DEMO.password);
+    await phone.tap('Request', 'New request');
+    await phone.choose('In dollars');
+    await phone.fill('Their name', 'A client abroad');
+    await phone.fill('Amount', '250');
+    await phone.fill('What is it for?', 'Logo design');
+    await phone.tap('Create request');
+
+    const payer = await context.newPage();
+    const shows = (text) => expect(payer.getByText(text)).toBeVisible(TO_CONFIRM);
+    await payer.goto(await phone.text(/\/pay\//).innerText());
+    await payer.getByRole('button', { name: 'Ethereum (ERC20)' }).click();
+    await shows('Send exactly 250 USDT');
+    await shows('Many exchanges take their fee out of the amount');
+    const address = await payer.getByText(/^0x\w{40}$/).innerText();
+    await Promise.all([devnet.send(`${address} 100`), shows(/^\d+ of 12 confirmations/)]);
+    await shows('part paid');
+    await shows('Send exactly 150 USDT');
+    await devnet.send(`${address} 150`);
+    await shows('This request is paid');
+    await shows('Print receipt');
+
+    await phone.tap('Dismiss', 'Sell now');
+    await expect(phone.field('You sell (USDT)')).toHaveValue('250');
+    await phone.tap('Confirm');
+    await phone.enterPin(DEMO.pin);
+    await expect(phone.heading('Paid')).toBeVisible();
+    expect(await user.balance()).toBe(before);
+    expect((await devnet.control('GET', '/state')).payouts).toMatchObject([
+        { status: 'paid', amountKobo: 39_163_797 },
+    ]);
 });
 
 test('the devnet starts again after a kill, takes coins from the command and a wallet, and leaves nothing running', async ({

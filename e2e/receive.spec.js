@@ -16,7 +16,9 @@ test("the address and the warning are always the chosen network's, on a slow net
     await expect(networks).toHaveText([/^TRC20.*1 min/, /^BEP20.*1 min/, /^ERC20.*3 min/]);
     expect(await phone.copy('Copy address')).toBe(await addressOn('tron'));
 
-    const held = new Promise((resolve) => page.route(/address\?network=bsc/, resolve));
+    const held = new Promise((resolve) =>
+        page.route(/address\?network=bsc/, resolve, { times: 1 }),
+    );
     await phone.choose(/BEP20/);
     await phone.sees('Send only USDT on the BNB Smart Chain (BEP20) network');
     await expect(phone.field('QR code of the address')).toHaveCount(0);
@@ -40,6 +42,7 @@ test('a deposit on BSC confirms in view, and "Sell now" sells just that amount',
         user.receive('USDT', '80.1234567', { network: 'bsc', txid: user.id, confirmations });
     await phone.signIn(user);
     await phone.tap('Receive');
+    await phone.choose('USDT');
     for (const confirmations of [2, 11]) {
         await report(confirmations);
         await expect(phone.text(`${confirmations} of 15 confirmations`)).toBeInViewport(WHOLLY);
@@ -75,7 +78,7 @@ test('a dropped deposit says so, and dust shows only under Deposits', async ({ p
     await expect(phone.button(/^Sell now|deposits$/)).toHaveCount(0);
     expect(await user.balance()).toBe('0');
 
-    for (const tap of ['Back', 'Transactions']) await phone.tap(tap);
+    await phone.tap('Back', 'Transactions');
     await expect(phone.button(/USDT deposit/)).toBeVisible();
     await expect(phone.button(/Received TRX/)).toHaveCount(0);
     await phone.choose('Deposits');

@@ -25,9 +25,20 @@ function enlargeText() {
 
 function textOverTheEdge() {
     return [...document.querySelectorAll('[dir=auto], input, button, p, dd')]
-        .filter((node) => !node.closest('[role=radiogroup], [aria-hidden=true]'))
+        .filter(
+            (node) =>
+                !node.closest(
+                    '[role=radiogroup], [role=toolbar], [aria-hidden=true], .overflow-x-auto',
+                ),
+        )
         .filter((node) => node.getBoundingClientRect().right > innerWidth + 1)
         .map((node) => node.textContent);
+}
+
+function clippedAmounts() {
+    return [...document.querySelectorAll('[data-testid=amount], input[inputmode=decimal]')]
+        .filter((node) => node.scrollWidth > node.clientWidth + 1)
+        .map((node) => node.value ?? node.textContent);
 }
 
 for (const [look, options] of Object.entries(LOOKS)) {
@@ -40,7 +51,10 @@ for (const [look, options] of Object.entries(LOOKS)) {
                 await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
                 if (look.includes('large')) await page.evaluate(enlargeText);
                 await page.waitForTimeout(700);
-                await page.screenshot({ path: `test-results/screens/${look}/${name}.png` });
+                await page.screenshot({
+                    path: `test-results/screens/${look}/${name}.png`,
+                    fullPage: name.startsWith('web'),
+                });
                 const { violations } = await new AxeBuilder({ page })
                     .setLegacyMode()
                     .options({ iframes: false, resultTypes: ['violations'] })
@@ -55,6 +69,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
                     )
                     .toEqual([]);
                 expect.soft(await page.evaluate(textOverTheEdge), name).toEqual([]);
+                expect.soft(await page.evaluate(clippedAmounts), name).toEqual([]);
             };
         }
 
@@ -68,7 +83,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
             await inspect('sign-in');
             await phone.tap('Forgot password?');
             await inspect('forgot-password');
-            for (const tap of ['Back', 'Back', 'Create account', 'Send code']) await phone.tap(tap);
+            await phone.tap('Back', 'Back', 'Create account', 'Send code');
             await inspect('sign-up');
             await phone.fill('Phone number or e-mail', contact);
             await phone.fill('Password', PASSWORD);
@@ -92,7 +107,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
             const user = await stack.newUser({
                 tier: 2,
                 USDT: '850',
-                ETH: '0.012345678999999999',
+                ETH: '12.012345678999999999',
                 naira: '42500',
             });
             await phone.signIn(user);
@@ -100,14 +115,16 @@ for (const [look, options] of Object.entries(LOOKS)) {
             await phone.fill('You sell (USDT)', '250');
             await phone.sees('Rate held');
             await inspect('sell');
+            await phone.tap(/^Pay to/);
+            await inspect('pay-to');
+            await phone.tap('Close');
             await phone.tap('Confirm');
             await inspect('pin');
             await phone.enterPin();
-            await phone.sees('Paid to your bank');
-            await phone.tap('Dismiss');
+            await expect(phone.heading('Paid')).toBeVisible();
             await inspect('result-paid');
             await stack.setPayouts('silent');
-            for (const tap of ['Sell again', 'Confirm']) await phone.tap(tap);
+            await phone.tap('Sell again', 'Confirm');
             await phone.enterPin();
             await phone.tap('Done');
             await phone.sees('In progress');
@@ -117,9 +134,9 @@ for (const [look, options] of Object.entries(LOOKS)) {
             await stack.control('PUT', `/payouts/${(await user.sales())[0].reference}`, {
                 status: 'failed',
             });
-            await phone.tap('Dismiss');
+            await phone.sees('Your balance is');
             await inspect('result-reversed');
-            for (const tap of ['Done', 'Transactions']) await phone.tap(tap);
+            await phone.tap('Done', 'Transactions');
             await inspect('transactions');
             await phone.tap(/Sold USDT/);
             await phone.text('Lagos time').scrollIntoViewIfNeeded();
@@ -127,11 +144,13 @@ for (const [look, options] of Object.entries(LOOKS)) {
             await phone.tap('Get help');
             await phone.tap('Send');
             await inspect('ticket');
-            for (const tap of ['Back', 'Back', 'Wallets']) await phone.tap(tap);
+            await phone.tap('Back', 'Back', 'Wallets');
             await phone.choose('ETH');
             await inspect('wallets');
             await phone.tap('Receive');
             await inspect('receive-one-network');
+            await phone.tap('Back', 'Sell', 'Sell all');
+            await inspect('sell-over-limit');
         });
 
         test('receiving', async ({ page, phone, stack }) => {
@@ -161,7 +180,9 @@ for (const [look, options] of Object.entries(LOOKS)) {
             await inspect('receive-dropped');
             await phone.tap('See all 2 deposits');
             await inspect('receive-all');
-            for (const tap of ['Close', 'Back', 'Transactions']) await phone.tap(tap);
+            await phone.tap('Close', 'Back');
+            await inspect('home-landed');
+            await phone.tap('Transactions');
             await phone.choose('Deposits');
             await inspect('deposits');
             await phone.tap(/Received USDT/);
@@ -172,6 +193,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
             const inspect = inspector(page);
             const user = await stack.newUser({
                 naira: '42500',
+                USDT: '20',
                 fullName: 'Oluwadamilolaoluwa Chukwuemeka-Abdulrahman Test',
             });
             await user.api('POST', '/requests', {
@@ -179,6 +201,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
                 nairaKobo: 7_500_000,
                 description: 'Logo design and two rounds of changes',
             });
+            await user.send(await stack.newUser({ fullName: 'Paid Before' }), 250_000);
             await phone.signIn(user);
             async function visit(tap, name, inside) {
                 await phone.tap(tap);
@@ -195,7 +218,11 @@ for (const [look, options] of Object.entries(LOOKS)) {
                 await inspect('bank-picker');
                 await phone.tap('Close');
             });
-            await visit('Bills', 'bills');
+            await visit('Withdraw', 'withdraw');
+            await visit('Bills', 'bills', async () => {
+                await phone.choose('Airtime');
+                await inspect('airtime');
+            });
             await visit('Request', 'requests', async () => {
                 await visit(/A client/, 'request');
                 await visit('New request', 'new-request');
@@ -204,12 +231,15 @@ for (const [look, options] of Object.entries(LOOKS)) {
             await visit(/^Notifications/, 'notifications');
             await phone.tap('More');
             await inspect('more');
-            await visit(/^Profile/, 'profile');
+            await visit(/^Profile/, 'profile', () => visit('Close account', 'close-account'));
+            await visit(/^Statement/, 'statement');
             await visit(/^Bank accounts/, 'bank-accounts');
-            await visit(/^Limits/, 'limits');
+            await visit(/^Limits/, 'limits', () => visit('Raise my limit', 'raise-limit'));
             await visit(/^Security/, 'security', async () => {
                 await visit(/^Change PIN/, 'change-pin');
                 await visit(/^Forgot PIN/, 'forgot-pin');
+                await visit(/^Change password/, 'change-password');
+                await visit(/^Devices/, 'devices');
             });
         });
 
@@ -225,6 +255,17 @@ for (const [look, options] of Object.entries(LOOKS)) {
             });
             await page.goto(shareUrl);
             await inspect('web-pay');
+            const inDollars = {
+                payerLabel: 'A client',
+                usdCents: 25_000,
+                description: 'Logo design',
+            };
+            await page.goto((await user.api('POST', '/requests', inDollars)).shareUrl);
+            await page.getByRole('button', { name: 'Tron (TRC20)' }).click();
+            const address = await page.getByText(/^test_/).innerText();
+            await stack.control('POST', '/deposits', { address, assetCode: 'USDT', amount: '100' });
+            await expect(page.getByText('part paid')).toBeVisible();
+            await inspect('web-pay-dollars');
             await page.goto(stack.controlUrl);
             await inspect('web-control');
             await page.goto(`${stack.appUrl}/console`);

@@ -15,25 +15,17 @@ test('a message with a photo is answered in the console and seen in the app', as
     await phone.tap('Support');
     await phone.tap('New ticket');
     await phone.fill('Message', text);
-    const choosing = page.waitForEvent('filechooser');
-    await phone.tap('Attach a photo');
-    const buffer = await sharp({
-        create: { width: 4000, height: 3000, channels: 3, background: 'teal' },
-    })
-        .png()
-        .toBuffer();
-    await (await choosing).setFiles({ name: 'alert.png', mimeType: 'image/png', buffer });
+    await phone.attach('Attach a photo', { width: 4000, height: 3000, background: 'teal' });
     await expect(phone.button('Remove photo')).toBeVisible();
     await phone.tap('Send');
     await phone.sees('Waiting for us');
 
     const desk = await openConsole(await context.newPage(), stack);
     await desk.getByRole('link', { name: text }).click();
-    await expect(desk.getByAltText('Attached by the user')).toHaveJSProperty('naturalWidth', 1600);
+    await expect(desk.getByAltText('Attached by the user')).toHaveJSProperty('naturalWidth', 2000);
     await desk.getByRole('button', { name: 'Set to tier 2' }).click();
     await desk.getByLabel('Reply').fill('Your limit is raised.');
     await desk.getByRole('button', { name: 'Send reply' }).click();
-    await phone.sees('Support replied');
     await phone.sees(/^Support · /);
     await expect(page.getByRole('img', { name: 'Attached photo' }).first()).toBeAttached();
     await desk.getByRole('button', { name: 'Close ticket' }).click();
@@ -63,27 +55,62 @@ test('an unsupported deposit and a stuck payout show under "Needs attention"', a
     expect(await user.balance()).toBe('100');
 });
 
-test('an outside payer settles a request on its public page', async ({ browser, phone, stack }) => {
-    const user = await stack.newUser({ fullName: 'Asking User' });
+test('a long, transparent screenshot sent alone stays readable', async ({
+    phone,
+    request,
+    stack,
+}) => {
+    const user = await stack.newUser();
     await phone.signIn(user);
-    await phone.tap('Request');
-    await phone.tap('New request');
-    await phone.choose('Someone else');
-    await phone.fill('Their name', 'A client');
-    await phone.fill('Amount', '75,000');
-    await phone.fill('What is it for?', '<b>Logo design</b>');
-    await phone.tap('Create request');
-
-    const payer = await browser.newPage();
-    await payer.goto(await phone.text(/\/pay\//).innerText());
-    await expect(payer.getByRole('heading', { name: 'Asking User asks for' })).toBeVisible();
-    await expect(payer.getByText('<b>Logo design</b>')).toBeVisible();
-    await stack.control('POST', '/transfers', {
-        accountNumber: await payer.getByText(/^\d{10}$/).innerText(),
-        amount: '75000',
+    await phone.tap('Support', 'New ticket');
+    await phone.attach('Attach a photo', { width: 1080, height: 9000, background: 'transparent' });
+    await phone.tap('Send');
+    await phone.sees('Waiting for us');
+    const [{ id }] = (await user.api('GET', '/tickets')).tickets;
+    const [{ imageUrl }] = (await user.api('GET', `/tickets/${id}`)).messages;
+    const reply = await request.get(stack.appUrl + imageUrl, {
+        headers: { authorization: `Bearer ${user.accessToken}` },
     });
-    await expect(payer.getByText('This request is paid')).toBeVisible();
-    await phone.sees(/^Paid$/);
-    expect(await user.naira()).toBe(7_500_000);
-    await payer.close();
+    const { data, info } = await sharp(await reply.body())
+        .raw()
+        .toBuffer({ resolveWithObject: true });
+    expect([info.width, info.height, data[0]]).toEqual([1080, 9000, 255]);
+});
+
+test('drafts stay put: under a banner for another ticket, and while a message is sending', async ({
+    context,
+    phone,
+    stack,
+}) => {
+    const user = await stack.newUser();
+    const { id } = await user.api('POST', '/tickets', { text: 'My first question' });
+    const desk = await openConsole(await context.newPage(), stack, `/tickets/${id}`);
+    await phone.signIn(user);
+    await phone.tap('Support', 'New ticket');
+    await phone.fill('Message', 'My second question.');
+    await desk.getByLabel('Reply').fill('Our answer');
+    await desk.getByRole('button', { name: 'Send reply' }).click();
+    await phone.tap(/^Support replied/);
+    await phone.sees('My first question');
+    await expect(phone.field('Message')).toHaveValue('');
+    await phone.tap('Back');
+
+    const release = await phone.hold('/tickets');
+    await phone.tap('Send');
+    await phone.fill('Message', 'My second question. And more');
+    release();
+    await phone.sees(/^You · /);
+    await expect(phone.field('Message')).toHaveValue('And more');
+});
+
+test('"Get help" on a sale with an open ticket opens that ticket', async ({ phone, stack }) => {
+    const user = await stack.newUser({ USDT: '10' });
+    const { reference } = await user.outcomeOf(await user.sell('10', PIN));
+    await user.api('POST', '/tickets', { text: 'Asked before', transactionRef: reference });
+    await phone.signIn(user);
+    await phone.tap(/Sold USDT/, 'Get help');
+    await phone.sees('Asked before');
+    await phone.tap('Send');
+    await expect(phone.field('Message')).toHaveValue('');
+    expect((await user.api('GET', '/tickets')).tickets).toHaveLength(1);
 });

@@ -1,6 +1,7 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { test as base } from '@playwright/test';
 import { runTask } from '../../apps/api/src/admin/tasks.js';
+import { setFrozen } from '../../apps/api/src/features/console/actions.js';
 import { startServer } from '../../apps/api/src/server.js';
 import { readSettings } from '../../apps/api/src/settings.js';
 import { seedDemo } from '../../cli/demo.js';
@@ -47,6 +48,18 @@ async function startStack() {
         return {
             ...user,
             naira: async () => (await user.api('GET', '/wallets')).nairaKobo,
+            send: ({ username }, nairaKobo, pin = PIN) =>
+                user.api(
+                    'POST',
+                    '/transactions',
+                    { type: 'transfer_user', recipient: username, nairaKobo, pin },
+                    { 'idempotency-key': randomUUID() },
+                ),
+            setFrozen: (frozen) =>
+                setFrozen(server.ctx, 'a colleague', user.id, {
+                    frozen,
+                    reason: 'Reported stolen',
+                }),
             sales: async () => (await user.api('GET', '/transactions?type=sell')).transactions,
         };
     }
@@ -80,10 +93,13 @@ export const test = base.extend({
         },
         { scope: 'worker' },
     ],
-    async stack({ workerStack }, use) {
-        await use(workerStack);
-        workerStack.clock.aheadMs = 0;
-        await workerStack.setPayouts('completed');
+    /** For a test that would disturb others, as by moving the clock a long way. */
+    hasOwnStack: [false, { option: true }],
+    async stack({ workerStack, hasOwnStack }, use) {
+        const stack = hasOwnStack ? await startStack() : workerStack;
+        await use(stack);
+        stack.clock.aheadMs = 0;
+        await (hasOwnStack ? stack.stop() : stack.setPayouts('completed'));
     },
     async phone({ page, stack }, use) {
         const crashes = [];

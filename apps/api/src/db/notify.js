@@ -31,3 +31,11 @@ const addMessage = defineWrite({
 export function notify({ id = randomUUID(), message, ...notice }) {
     return [addNotification({ id, ...notice }), message && addMessage({ id, ...message })];
 }
+
+/** The change that has a user's open apps read everything again, with no notification. */
+export const refreshApps = defineWrite({
+    columns: { userId: 'uuid' },
+    statement: ({ given }) => `
+        update users set quiet_changes = quiet_changes + 1 from ${given} where id = "userId"`,
+    signal: ({ userId }) => newsFor(userId),
+});

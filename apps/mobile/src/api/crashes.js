@@ -10,14 +10,16 @@ export function reportCrash({ name, message, stack = '' } = {}) {
         platform: Platform.OS,
         version: app.expo.version,
     };
-    return http.post('/crashes', report).catch(() => {});
+    return http.post('/crashes', report, { timeout: 2000 }).catch(() => {});
 }
 
 /** For what no boundary catches: errors in handlers and timers. */
 export function watchForCrashes() {
-    globalThis.addEventListener?.('error', ({ error }) => error && reportCrash(error));
-    const usual = globalThis.ErrorUtils?.getGlobalHandler?.();
-    globalThis.ErrorUtils?.setGlobalHandler?.((error, isFatal) =>
+    if (Platform.OS === 'web')
+        return window.addEventListener('error', ({ error }) => error && reportCrash(error));
+    const { ErrorUtils } = globalThis;
+    const usual = ErrorUtils.getGlobalHandler();
+    ErrorUtils.setGlobalHandler((error, isFatal) =>
         reportCrash(error).then(() => usual(error, isFatal)),
     );
 }

@@ -1,6 +1,6 @@
 alter table users
-    -- Counts the changes to a user's deposits, most of which make no notification.
-    add column deposit_changes integer not null default 0,
+    -- Counts the changes that a user's app should show, and that make no notification.
+    add column quiet_changes integer not null default 0,
     add column closed_at timestamptz,
     add column closed_contact text,
     -- What an earlier account of the same contact used on the Lagos day from `inherited_day`.

@@ -2,7 +2,7 @@ import { CRYPTO_DIGITS, roundedDown } from '@crypto-naira/shared/amounts';
 import { formatShortCrypto } from '@crypto-naira/shared/format';
 import { sql } from 'kysely';
 import { record } from '../../db/changes.js';
-import { notify } from '../../db/notify.js';
+import { notify, refreshApps } from '../../db/notify.js';
 import { HOUSE, move, post, posting, walletOf } from '../../ledger/postings.js';
 import {
     addTransaction,
@@ -39,7 +39,7 @@ export function discardDeposit(trx, at, deposit) {
         listing: 'hidden',
         sourceKey: null,
     });
-    return record(trx, at, saveTransaction(discarded));
+    return record(trx, at, saveTransaction(discarded), refreshApps({ userId: deposit.userId }));
 }
 
 /** Decimals past the asset's own cannot be credited, and stay with the house. */
@@ -109,6 +109,7 @@ export async function followDeposit(trx, at, deposit, arrival) {
         trx,
         at,
         saveTransaction(updated),
+        !isSpam && refreshApps({ userId: deposit.userId }),
         isCredited && post(creditOf(updated, arrival.amount)),
         isCredited && request && updateRequest(afterReceiving(request, updated, at)),
         hasMoved && status !== 'pending' && noticesOf(updated, arrival.worthKobo),

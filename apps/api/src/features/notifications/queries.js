@@ -15,12 +15,12 @@ export function unreadQuery(db, userId) {
     return db.selectFrom(unread.as('unread')).select(db.fn.countAll().as('unreadCount'));
 }
 
-/** A `cursor` that differs once a user has a new notification, or one of their deposits has changed. */
+/** A `cursor` that differs once a user has a new notification, or a quiet change. */
 export function cursorQuery(db, userId) {
     const newest = sql`(select coalesce(max(seq), 0) from notifications where user_id = users.id)`;
     return db
         .selectFrom('users')
-        .select(sql`${newest} || '.' || deposit_changes`.as('cursor'))
+        .select(sql`${newest} || '.' || quiet_changes`.as('cursor'))
         .where('id', '=', userId);
 }
 

@@ -33,7 +33,9 @@ export const notificationRoutes = [
         reply: list('notifications', Notification, {
             nextPage,
             unreadCount: count.describe('Stops at 100'),
-            cursor: text.describe('Changes with each notification, and each change to a deposit'),
+            cursor: text.describe(
+                'Changes with each notification, and each change to a deposit or ticket',
+            ),
             serverTime: time,
         }),
         handle: (ctx, { auth, query: { wait, ...asked }, res }) =>

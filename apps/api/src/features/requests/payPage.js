@@ -15,11 +15,12 @@ import { DOLLAR_COINS, checkOpen } from './state.js';
 const SHOWN_DEPOSITS = 20;
 
 async function dollarPairs(db) {
-    const coins = (await listMarkets(db)).filter(
-        ({ priceUsd, code }) => priceUsd && DOLLAR_COINS.includes(code),
-    );
-    return (await listPairs(db))
-        .filter(({ watched, assetCode }) => watched && coins.some(({ code }) => code === assetCode))
+    const [markets, pairs] = await Promise.all([listMarkets(db), listPairs(db)]);
+    return markets
+        .filter(({ priceUsd, code }) => priceUsd && DOLLAR_COINS.includes(code))
+        .flatMap(({ code }) =>
+            pairs.filter(({ watched, assetCode }) => watched && assetCode === code),
+        )
         .map(({ watched, ...pair }) => pair);
 }
 

@@ -71,9 +71,7 @@ export function TradeForm({
     const amounts = useAmounts(side, asset, start);
 
     const closed = marketProblem(asset, amounts);
-    const { quote, quoteError, renew } = useQuote(
-        useIsOnline() && !closed ? amounts.input : undefined,
-    );
+    const { quote, quoteError, renew } = useQuote(amounts.input, useIsOnline() && !closed);
     const trade = quote ?? amounts.preview;
     const needs = {
         type: side,

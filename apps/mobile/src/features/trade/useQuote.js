@@ -15,13 +15,13 @@ async function fetchQuote(input) {
 }
 
 /** The quote for `input`, fetched when typing pauses. It changes only with the input or by `renew`. */
-export function useQuote(input) {
+export function useQuote(input, canAsk) {
     const [round, setRound] = useState(0);
     const isSettled = useHasPaused(input ?? null);
     const { data, error } = useQuery({
         queryKey: keys.quote({ ...input, round }),
         queryFn: () => fetchQuote(input),
-        enabled: Boolean(input) && isSettled,
+        enabled: Boolean(input) && isSettled && canAsk,
         staleTime: 'static',
         gcTime: 0,
         retry: false,
