@@ -112,6 +112,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
             });
             await phone.signIn(user);
             await phone.tap('Sell');
+            await phone.choose('USDT');
             await phone.fill('You sell (USDT)', '250');
             await phone.sees('Rate held');
             await inspect('sell');

@@ -6,6 +6,9 @@ export const NAIRA = 'NGN';
 /** ₦10 trillion. Sums of a few such amounts are still exact as JSON integers. */
 export const MAX_KOBO = 1e15;
 
+/** Coins worth under ₦10 are most likely spam. */
+export const DUST_KOBO = 1000;
+
 /** Crypto is stored as numeric(36,18): 18 digits on each side of the point. */
 export const CRYPTO_DIGITS = 18;
 

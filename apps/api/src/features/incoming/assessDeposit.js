@@ -1,5 +1,5 @@
 import { findRow } from '@crypto-naira/service/db/findRow';
-import { CRYPTO_DIGITS, Decimal } from '@crypto-naira/shared/amounts';
+import { CRYPTO_DIGITS, DUST_KOBO, Decimal } from '@crypto-naira/shared/amounts';
 import { formatCrypto } from '@crypto-naira/shared/format';
 import { lockUser } from '../../db/userLocks.js';
 import { balancesOf } from '../../ledger/queries.js';
@@ -9,8 +9,6 @@ import { findAddressOwner } from './destinations.js';
 import { depositKey } from './identity.js';
 import { isTaken } from './networks.js';
 import { MOST_CREDITED_KOBO, OBSTACLES } from './obstacles.js';
-
-const DUST_KOBO = 1000;
 
 /** On a network that we do not know, one confirmation has to do. */
 export function statusOfDeposit({ dropped, confirmations }, network) {

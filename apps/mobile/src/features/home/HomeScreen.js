@@ -19,7 +19,7 @@ import {
 import { useIsOnline } from '../../stores/connection';
 import { usePreferences } from '../../stores/preferences';
 import { CheckingNotice } from '../confirm/CheckingNotice';
-import { byHolding, findWallet, isHeld } from '../market/offered';
+import { byHolding, findWallet, isHeld, isSpeck } from '../market/offered';
 import { BellButton } from '../notifications/BellButton';
 import { Arrival } from '../receive/Arrival';
 import { arrivalsIn } from '../receive/latestDeposits';
@@ -64,7 +64,7 @@ function Summary({ overview }) {
     const isOnline = useIsOnline();
     const isHidden = usePreferences(({ hidesBalances }) => hidesBalances);
     const { user, transactions, pending, wallets, waitingRequests } = overview;
-    const held = wallets.filter(isHeld).sort(byHolding);
+    const held = wallets.filter((wallet) => isHeld(wallet) && !isSpeck(wallet)).sort(byHolding);
     const settled = transactions.slice(0, RECENT_ROWS).filter(({ status }) => status !== 'pending');
     const rows = (listed, opens) => (
         <RowGroup>

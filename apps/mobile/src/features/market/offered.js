@@ -1,4 +1,4 @@
-import { isMoreThan } from '@crypto-naira/shared/amounts';
+import { DUST_KOBO, isMoreThan } from '@crypto-naira/shared/amounts';
 
 // What the app offers for a wallet.
 
@@ -19,12 +19,12 @@ export function canSell(wallet, amount) {
 
 export const findWallet = (wallets, code) => wallets.find(({ assetCode }) => assetCode === code);
 
-/** What is held comes first, by its worth, and then the coin that most people use. */
+/** Anyone can send a speck of a coin, so one must not take a place on Home. */
+export const isSpeck = (wallet) => isPriced(wallet) && wallet.valueKobo < DUST_KOBO;
+
+/** What is large enough to sell comes first, by its worth, and then the coin that most people use. */
 export function byHolding(one, other) {
+    const worthOf = (wallet) => (isTooSmall(wallet, wallet.balance) ? -1 : wallet.valueKobo);
     const isUsual = ({ assetCode }) => assetCode === USUAL_COIN;
-    return (
-        other.valueKobo - one.valueKobo ||
-        isHeld(other) - isHeld(one) ||
-        isUsual(other) - isUsual(one)
-    );
+    return worthOf(other) - worthOf(one) || isUsual(other) - isUsual(one);
 }
