@@ -1,8 +1,9 @@
 import { describeDatabase } from '@crypto-naira/service/db/open';
 import { taskEnvironment } from '@crypto-naira/service/settings';
 import { newPassword, requiredText } from '@crypto-naira/shared/schemas/fields';
-import { Argument, Command, InvalidArgumentError } from 'commander';
+import { Argument, Command, InvalidArgumentError, Option } from 'commander';
 import { z } from 'zod';
+import { ROLES } from '../apps/api/src/features/staff/roles.js';
 import { readSettings } from '../apps/api/src/settings.js';
 
 function checkedBy(schema) {
@@ -45,6 +46,8 @@ export function adminCommand() {
     task('add-agent', 'add a support agent, or give one a new password')
         .argument('<email>', "the agent's e-mail address", email)
         .option('--name <name>', 'the name that the console shows')
+        .addOption(new Option('--role <role>', 'a new one is an agent').choices(ROLES))
+        .option('--new-authenticator', 'for a lost phone: they enrol again at their next sign-in')
         .option(
             '--password <password>',
             'without it, one is made and printed',
@@ -55,6 +58,9 @@ export function adminCommand() {
         "the agent's e-mail address",
         email,
     );
+    task('set-role', "change an agent's role")
+        .argument('<email>', "the agent's e-mail address", email)
+        .addArgument(new Argument('<role>').choices(ROLES));
     task('set-tier', "set a user's tier")
         .argument('<user>', 'a phone number, e-mail address or username')
         .argument('<tier>', '1 or 2', tier);

@@ -20,6 +20,7 @@ export async function openContext(settings, { now = () => new Date(), log, mustE
     return {
         settings,
         now,
+        startedAt: now(),
         log,
         database,
         db,

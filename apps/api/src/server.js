@@ -7,6 +7,8 @@ import { openContext } from './context.js';
 import { readWatchedPairs } from './features/incoming/networks.js';
 import { readPriceFeed } from './features/prices/feed.js';
 import { createApp } from './http/app.js';
+import { createMetrics } from './http/metrics.js';
+import { startWatching } from './jobs/watching.js';
 import { startWorker } from './jobs/worker.js';
 
 /** What every process keeps reading from the rails, so that no request waits on them to know. */
@@ -25,10 +27,11 @@ function watchRails(ctx) {
 export async function startServer(settings, overrides) {
     const ctx = await openContext(settings, overrides);
     let server;
+    let metricsServer;
     let worker;
 
     async function stop() {
-        if (server) await drain(server);
+        await Promise.all([server, metricsServer].filter(Boolean).map(drain));
         await ctx.loops.stop();
         await worker?.finish();
         await ctx.close();
@@ -36,12 +39,17 @@ export async function startServer(settings, overrides) {
 
     try {
         await watchRails(ctx);
-        if (settings.role !== 'worker') server = await listen(createApp(ctx), settings, 'PORT');
+        const { metricsHost: host, metricsPort: port } = settings;
+        const metrics = port && createMetrics(ctx);
+        if (metrics) metricsServer = await listen(metrics.app, { host, port }, 'METRICS_PORT');
+        if (settings.role !== 'worker')
+            server = await listen(createApp(ctx, metrics), settings, 'PORT');
     } catch (error) {
         await stop();
         throw error;
     }
     if (settings.role !== 'api') worker = startWorker(ctx);
+    startWatching(ctx);
     acceptTasks(ctx.database, settings.jwtSecret, (task) => runTask(ctx, task));
     const { mode, role, host } = settings;
     ctx.log.info({ mode, role, host, port: server?.address().port }, 'started');

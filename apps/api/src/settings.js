@@ -13,6 +13,7 @@ import {
     wholeNumber,
 } from '@crypto-naira/service/settings';
 import { SetupError } from '@crypto-naira/service/setupError';
+import { parseContact } from '@crypto-naira/shared/typedContact';
 import { z } from 'zod';
 
 const strongSecret = z.string(REQUIRED).min(32, 'must have at least 32 characters');
@@ -22,6 +23,20 @@ const PRIVATE_NETWORKS = 'loopback, linklocal, uniquelocal';
 
 const urlSettingOf = (part) => `RAILS_${part.toUpperCase()}_URL`;
 
+const contactList = z
+    .string()
+    .default('')
+    .transform((list) =>
+        list
+            .split(',')
+            .filter((typed) => typed.trim())
+            .map((typed) => parseContact(typed).value),
+    )
+    .refine(
+        (contacts) => contacts.every(Boolean),
+        'must be phone numbers and e-mail addresses, split by commas',
+    );
+
 const common = commonSettings.extend({
     ROLE: oneOf('all', 'api', 'worker').default('all'),
     PORT: port.default(5000),
@@ -29,6 +44,10 @@ const common = commonSettings.extend({
     CODES_PER_HOUR: wholeNumber(1, 100_000).default(2000),
     CALLS_PER_BANK: wholeNumber(1, 100_000).default(100),
     TRUST_PROXY: wholeNumber(0, 10).optional(),
+    METRICS_HOST: z.string().default('127.0.0.1'),
+    METRICS_PORT: wholeNumber(1, 65_535).optional(),
+    ALERT_CONTACTS: contactList,
+    LOW_FLOAT_NAIRA: wholeNumber(0, 1e13).default(5_000_000),
     SUPPORT_CONTACT: z.string().optional(),
     TERMS_URL: httpUrl.optional(),
     PRIVACY_URL: httpUrl.optional(),

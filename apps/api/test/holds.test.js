@@ -3,7 +3,7 @@ import { describe, test } from 'node:test';
 import { findRow } from '@crypto-naira/service/db/findRow';
 import { HOUR, MINUTE, SECOND } from '@crypto-naira/service/time';
 import { eventually } from '../../../scripts/eventually.js';
-import { setFrozen } from '../src/features/console/actions.js';
+import { setFrozen } from '../src/features/console/users.js';
 import { flagged } from './support/deposits.js';
 import { saleUnder } from './support/sales.js';
 import { assertRefused, ok, useStack } from './support/stack.js';
@@ -12,7 +12,7 @@ import { newUser } from './support/users.js';
 const stack = useStack();
 
 const setFrozenAs = (user, frozen) =>
-    setFrozen(stack.ctx, 'an agent', user.id, { frozen, reason: 'A test' });
+    setFrozen(stack.ctx, 'an agent', { id: user.id, frozen, reason: 'A test' });
 const BANK = { type: 'transfer_bank', bankCode: '044', accountNumber: '2233445566' };
 const AIRTIME = {
     type: 'bill',

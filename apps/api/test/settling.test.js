@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR, MINUTE, SECOND } from '@crypto-naira/service/time';
 import { openContext } from '../src/context.js';
-import { needsAttention } from '../src/features/console/queries.js';
+import { needsAttention } from '../src/features/console/attention.js';
 import { applyAnswer } from '../src/money/settle.js';
 import { saleUnder } from './support/sales.js';
 import { assertRefused, ok, useStack } from './support/stack.js';

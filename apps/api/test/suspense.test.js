@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '@crypto-naira/service/time';
-import { userFile } from '../src/features/console/queries.js';
+import { userFile } from '../src/features/console/users.js';
 import { depositTo, flagged, houseBalance } from './support/deposits.js';
 import { ok, useStack } from './support/stack.js';
 import { newUser } from './support/users.js';

@@ -13,7 +13,12 @@ function chainHandlers(ctx, networks) {
     );
     return {
         // Served even when empty, since to the API a 404 here means "the usual six".
-        networks: () => ({ pairs }),
+        networks() {
+            const behind = [...networks]
+                .map(([network, { whyBehind }]) => ({ network, reason: whyBehind() }))
+                .filter(({ reason }) => reason);
+            return { pairs, ...(behind.length > 0 && { behind }) };
+        },
         statement: (query) => statementPage(ctx, query),
         async address({ network, ownerId }) {
             if (!networks.has(network)) return null;

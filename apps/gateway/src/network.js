@@ -61,5 +61,10 @@ export function startNetwork(ctx, network) {
     }
 
     const loop = repeat(`following ${network}`, ctx.chains[network].pollMs, ctx.log, follow);
-    return { isOpen: () => isOpen, firstTry: opening.catch(() => {}), stop: loop.stop };
+    return {
+        isOpen: () => isOpen,
+        whyBehind: follower.whyBehind,
+        firstTry: opening.catch(() => {}),
+        stop: loop.stop,
+    };
 }

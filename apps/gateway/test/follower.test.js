@@ -287,3 +287,16 @@ describe('untraced blocks and rescan', () => {
         await assert.rejects(rescan(ctx, 'bsc', 1), /has not followed bsc/);
     });
 });
+
+test('a network is behind while its node is not read, or has no new block', async () => {
+    const { chain, step, pass, whyBehind } = await startFollowing();
+    await step();
+    assert.equal(whyBehind(), undefined);
+    pass(MINUTE);
+    assert.match(whyBehind(), /its node is down/);
+    await step();
+    assert.match(whyBehind(), /no block after 10/);
+    chain.mineEmpty(1);
+    await step();
+    assert.equal(whyBehind(), undefined);
+});

@@ -93,6 +93,20 @@ export function createRails({ urls, token, mode }) {
         return { parts, read };
     }
 
+    /** Any connector answers this route, if only with a 404. One miss is forgiven. */
+    async function probeAt(url) {
+        const ask = () => send(url, ROUTES.networks).then((reply) => reply ?? {});
+        const reply = await ask()
+            .catch(ask)
+            .catch(() => null);
+        const parts = PARTS.filter((part) => urls[part] === url);
+        return {
+            parts,
+            isUp: Boolean(reply),
+            behind: (parts.includes('chains') && reply?.behind) || [],
+        };
+    }
+
     const payments = (sending, finding) => ({
         send: (reference, body) => call(sending, { params: { reference }, body }),
         find: (reference) => call(finding, { params: { reference } }),
@@ -119,6 +133,7 @@ export function createRails({ urls, token, mode }) {
             call(ROUTES.findCustomer, { params: { code, customerNumber } }),
         bills: payments(ROUTES.sendBill, ROUTES.findBill),
         statements: [...new Set(ROUTES.statement.parts.map((part) => urls[part]))].map(statementAt),
+        probe: () => Promise.all([...new Set(Object.values(urls))].map(probeAt)),
         close: () => dispatcher.destroy(),
     };
 }

@@ -43,7 +43,13 @@ export const customer = z.object({
     name,
     postpaid: z.boolean().optional().catch(undefined).describe('A postpaid meter gets no token'),
 });
-export const networks = z.object({ pairs: z.array(z.object({ assetCode: name, network: name })) });
+export const networks = z.object({
+    pairs: z.array(z.object({ assetCode: name, network: name })),
+    behind: z
+        .array(z.object({ network: name, reason: z.string().max(300) }))
+        .optional()
+        .describe('The networks whose new blocks are not being read'),
+});
 export const float = z.object({ balanceKobo: whole });
 
 export const billers = z.object({

@@ -2,11 +2,11 @@ import { notFound } from '@crypto-naira/shared/refusal';
 import express from 'express';
 import helmet from 'helmet';
 import { identifyUser, requireUser } from '../features/auth/signIns.js';
-import { identifyAgent, requireAgent } from '../features/console/agents.js';
 import { consoleRoutes } from '../features/console/routes.js';
 import { healthRoute } from '../features/health/routes.js';
 import { railsEventRoute } from '../features/incoming/routes.js';
 import { payPageRoutes } from '../features/requests/payPage.js';
+import { identifyAgent, requireAgent } from '../features/staff/shifts.js';
 import { replyWithError } from './errors.js';
 import { logRequests } from './logRequests.js';
 import { mountRoutes } from './mountRoutes.js';
@@ -34,7 +34,7 @@ function securityHeaders({ mode }) {
     });
 }
 
-export function createApp(ctx) {
+export function createApp(ctx, metrics) {
     const { settings, log } = ctx;
     const countRequest = createRateLimit(ctx);
     const app = express()
@@ -44,7 +44,7 @@ export function createApp(ctx) {
 
     const mount = (base, routes, guard) => mountRoutes(app, ctx, { base, routes, ...guard });
 
-    app.use(logRequests(log));
+    app.use(logRequests(log, metrics));
     mount('/api', appRoutes, {
         identify: (req) => identifyUser(ctx, req),
         countRequest,

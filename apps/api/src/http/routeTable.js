@@ -2,12 +2,14 @@ import { authRoutes } from '../features/auth/routes.js';
 import { bankRoutes } from '../features/banks/routes.js';
 import { billRoutes } from '../features/bills/routes.js';
 import { closingRoutes } from '../features/closing/routes.js';
+import { limitRequestRoutes } from '../features/limitRequests/routes.js';
 import { notificationRoutes } from '../features/notifications/routes.js';
 import { overviewRoutes } from '../features/overview/routes.js';
 import { payeeRoutes } from '../features/payees/routes.js';
 import { priceRoutes } from '../features/prices/routes.js';
 import { requestRoutes } from '../features/requests/routes.js';
 import { statementRoutes } from '../features/statements/routes.js';
+import { crashRoute } from '../features/status/crashes.js';
 import { supportRoutes } from '../features/support/routes.js';
 import { tradeRoutes } from '../features/trades/routes.js';
 import { transactionRoutes } from '../features/transactions/routes.js';
@@ -31,4 +33,6 @@ export const appRoutes = [
     ...payeeRoutes,
     ...statementRoutes,
     ...closingRoutes,
+    ...limitRequestRoutes,
+    crashRoute,
 ];

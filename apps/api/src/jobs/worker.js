@@ -1,4 +1,7 @@
-import { HOUR, MINUTE, SECOND } from '@crypto-naira/service/time';
+import { DAY, HOUR, MINUTE, SECOND } from '@crypto-naira/service/time';
+import { upkeepUpdate } from '../db/upkeep.js';
+import { RECONCILE_DUE, reconcileIfDue } from '../features/books/daily.js';
+import { foldTotals } from '../features/books/totals.js';
 import { SWEEP_DUE } from '../features/incoming/reports.js';
 import { isBehindOnPayments, sweepStatement } from '../features/incoming/sweep.js';
 import { cleanUp } from './housekeeping.js';
@@ -28,6 +31,17 @@ export function startWorker(ctx) {
         sendQueuedMessages(ctx),
     );
     ctx.loops.start('cleaning up', { everyMs: HOUR, stallMs: HOUR }, () => cleanUp(ctx));
+    ctx.loops.start('folding totals', { everyMs: MINUTE, stallMs: HOUR }, () =>
+        foldTotals(ctx.database.patientDb),
+    );
+    ctx.loops.start('showing that it is alive', { everyMs: 5 * SECOND }, async () => {
+        if (ctx.loops.stalled().length === 0)
+            await upkeepUpdate(ctx.db, { workerSeenAt: ctx.now() }).execute();
+    });
+    const reconciling = ctx.loops.start('reconciling', { everyMs: MINUTE, stallMs: DAY }, () =>
+        reconcileIfDue(ctx),
+    );
+    ctx.signals.on(RECONCILE_DUE, reconciling.wake);
     return startSettling(
         ctx,
         Promise.all(ctx.rails.statements.map((statement) => sweepIfBehind(ctx, statement))),

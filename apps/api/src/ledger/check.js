@@ -38,6 +38,14 @@ const CHECKS = [
             `${reference} is ${status} and moved its wallet by ${plain(moved)}, not ${plain(expected)}.`,
     },
     {
+        query: sql`select account, currency from (
+                select account, currency, amount from ledger_entries
+                union all select account, currency, -amount from ledger_totals
+            ) both_ways group by account, currency having sum(amount) <> 0`,
+        describe: ({ account, currency }) =>
+            `Finance's total of ${account} in ${currency} is not the ledger's.`,
+    },
+    {
         query: sql`select reference from transactions t where status = 'pending' and direction = 'out'
             and not exists (select from settlements where transaction_id = t.id)`,
         describe: ({ reference }) => `${reference} is pending with no job to finish it.`,

@@ -14,6 +14,10 @@ export const HOUSE = {
     custody: { account: 'custody' },
     /** Confirmed money that came and could not be credited. */
     suspense: { account: 'suspense' },
+    /** Negative by what we could not get back, and what we were charged. */
+    losses: { account: 'losses' },
+    /** The operator's own money, put into the bank or custody. */
+    capital: { account: 'capital' },
     /** Joins the two transactions of a payment between users, and is always zero. */
     betweenUsers: { account: 'between_users' },
 };

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 
-/** Naira that users were promised and that the bank has not yet acknowledged. */
-async function promisedKobo(db) {
+/** The naira of the pending payments that the rails have acknowledged, or of those that they have not. */
+export async function pendingKobo(db, { isAcknowledged }) {
     const { rows } = await sql`
         select coalesce(sum(naira_kobo - fee_kobo), 0)::bigint as kobo
         from settlements join transactions on id = transaction_id
-        where status = 'pending' and sent_at is null`.execute(db);
+        where status = 'pending' and (sent_at is not null) = ${isAcknowledged}`.execute(db);
     return rows[0].kobo;
 }
 
@@ -17,7 +17,10 @@ export function createFloat({ db, rails }) {
 
     async function ask() {
         balanceKobo = (await rails.float())?.balanceKobo ?? null;
-        spareKobo = balanceKobo === null ? null : balanceKobo - (await promisedKobo(db));
+        spareKobo =
+            balanceKobo === null
+                ? null
+                : balanceKobo - (await pendingKobo(db, { isAcknowledged: false }));
     }
     const read = () => (reading ??= ask().finally(() => (reading = undefined)));
 

@@ -11,6 +11,14 @@ export const SETTLEMENT_DUE = 'settle';
 
 export const STUCK_AFTER_MS = 10 * MINUTE;
 
+/** Narrows a query of transactions to the payments that have been pending for too long. */
+export function stuckOnly(query, now) {
+    return query
+        .innerJoin('settlements', 'settlements.transactionId', 'transactions.id')
+        .where('status', '=', 'pending')
+        .where('transactions.createdAt', '<', plus(now, -STUCK_AFTER_MS));
+}
+
 /** A check makes at most two calls. After this long its worker is taken to be dead. */
 const LEASE_MS = 2 * RAILS_TIMEOUT_MS + 4 * SECOND;
 

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { plain } from '@crypto-naira/shared/amounts';
 import { sql } from 'kysely';
-import { needsAttention } from '../../src/features/console/queries.js';
+import { needsAttention } from '../../src/features/console/attention.js';
 import { ok } from './stack.js';
 
 /** One deposit to a user's address, of 0.5 BTC unless `more` says otherwise. */

@@ -2,6 +2,7 @@ import { MINUTE } from '@crypto-naira/service/time';
 import { paceOf } from './confirmations.js';
 import { findCursor, moveCursor, startCursor } from './cursor.js';
 import { recordPayments, restoreDeposits } from './deposits.js';
+import { createLagWatch } from './lag.js';
 import { commit } from './outbox.js';
 import { checkHead, readBlocks } from './reading.js';
 import { rewind } from './rewind.js';
@@ -26,6 +27,7 @@ function storeBlocks(ctx, network, blocks) {
 export function createFollower(ctx, network) {
     const chain = ctx.chains[network];
     const untraced = createUntracedReminder(ctx, network);
+    const lag = createLagWatch(ctx, network);
     let warnedAt = 0;
 
     /** Puts the cursor at the head, or `back` blocks under it, unless there is one. */
@@ -82,6 +84,7 @@ export function createFollower(ctx, network) {
             const head = await chain.head();
             // A shorter chain is a node that is behind, whatever branch it is on.
             if (head.height < cursor.height) return warnOfLag(cursor, head);
+            if (head.height - cursor.height <= paceOf(network).eager) lag.level(head);
             if (head.hash === cursor.hash) return settleUnmined(ctx, network, head);
             const stale = await advance(cursor, head);
             if (!stale) continue;
@@ -92,5 +95,5 @@ export function createFollower(ctx, network) {
         }
     }
 
-    return { begin, step };
+    return { begin, step, whyBehind: lag.reason };
 }

@@ -77,6 +77,7 @@ export async function startFollowing(network = 'tron', { height = 10 } = {}) {
         events,
         statement,
         step: follower.step,
+        whyBehind: follower.whyBehind,
         stop: () => stop.abort(),
         pass: (ms) => (aheadMs += ms),
         listed: async (since) => (await statement(since)).map(brief),

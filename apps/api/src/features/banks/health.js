@@ -13,12 +13,12 @@ function outcomeOf({ status, timeline, createdAt, sentAt }, now) {
     return endedAt - (sentAt ?? createdAt) > SLOW_MS ? 'slow' : 'ok';
 }
 
-/** How our own recent payouts to a bank went. With too few to judge by, it is 'unknown'. */
-export async function bankHealth(db, bankCode, now) {
-    const recent = await db
+/** `{bankCode, outcome}` for our latest payouts to each of those banks. */
+export async function recentOutcomes(db, bankCodes, now) {
+    const latest = db
         .selectFrom('transactions')
-        .select(['status', 'timeline', 'createdAt', 'sentAt'])
-        .where('bankCode', '=', bankCode)
+        .select(['bankCode', 'status', 'timeline', 'createdAt', 'sentAt'])
+        .where(sql`bank_code = banks.code collate "C"`)
         .where('createdAt', '>', plus(now, -WINDOW_MS))
         // A payout that has only just left says nothing yet.
         .where((is) => is('status', '<>', 'pending').or('createdAt', '<', plus(now, -SLOW_MS)))
@@ -26,12 +26,19 @@ export async function bankHealth(db, bankCode, now) {
         .where(sql`details->'isOurFault' is null`)
         .where(sql`not exists (select from settlements where transaction_id = id and unsent)`)
         .orderBy('createdAt', 'desc')
-        .limit(SAMPLE_SIZE)
-        .execute();
-    if (recent.length < MIN_OUTCOMES) return 'unknown';
-    const outcomes = recent.map((payout) => outcomeOf(payout, now));
+        .limit(SAMPLE_SIZE);
+    const { rows } = await sql`
+        select latest.* from unnest(${bankCodes}::text[]) as banks (code), lateral ${latest} latest`.execute(
+        db,
+    );
+    return rows.map((payout) => ({ bankCode: payout.bankCode, outcome: outcomeOf(payout, now) }));
+}
+
+/** With too few outcomes to judge by, it is 'unknown'. */
+export function healthOf(outcomes) {
+    if (outcomes.length < MIN_OUTCOMES) return 'unknown';
     const isCommon = (...kinds) =>
-        outcomes.filter((outcome) => kinds.includes(outcome)).length >=
+        outcomes.filter(({ outcome }) => kinds.includes(outcome)).length >=
         outcomes.length * WARNING_SHARE;
     if (isCommon('failing')) return 'failing';
     return isCommon('failing', 'slow') ? 'slow' : 'ok';

@@ -2,7 +2,7 @@ import { list, object, text } from '@crypto-naira/shared/schemas/replyFields';
 import { bankAccountSchema } from '@crypto-naira/shared/schemas/trade';
 import { z } from 'zod';
 import { BankAccount } from './bankAccountReply.js';
-import { bankHealth } from './health.js';
+import { healthOf, recentOutcomes } from './health.js';
 import { lookUpAccount } from './lookup.js';
 import { deleteBankAccount, listBankAccounts, saveBankAccount } from './savedAccounts.js';
 
@@ -20,7 +20,7 @@ export const bankRoutes = [
         summary: 'See how our recent payouts to a bank went',
         reply: object({ status: z.enum(['unknown', 'ok', 'slow', 'failing']) }),
         handle: async ({ db, now }, { params }) => ({
-            status: await bankHealth(db, params.bankCode, now()),
+            status: healthOf(await recentOutcomes(db, [params.bankCode], now())),
         }),
     },
     {

@@ -14,8 +14,27 @@ import { describeEntry } from '../incoming/sweep.js';
 
 const LEDGER_PAGE = 5000;
 
-function comparePayment(entry, ours, { now }) {
+/** What adjustments have settled: `has(kind, reference)`, and `asSettled(row)`, the row as its money now stands. */
+async function readSettled(db) {
+    const approved = await db
+        .selectFrom('adjustments')
+        .select(sql`kind || ' ' || matter`.as('name'))
+        .where(sql`status = 'approved' and matter is not null`)
+        .execute();
+    const names = new Set(approved.map(({ name }) => name));
+    const has = (kind, reference) => names.has(`${kind} ${reference}`);
+    const takenBack = { reversed: 'completed', completed: 'failed' };
+    return {
+        has,
+        asSettled: (row) =>
+            has('take_back', row?.reference) ? { ...row, status: takenBack[row.status] } : row,
+    };
+}
+
+function comparePayment(entry, ours, { now, settled }) {
     const name = `The ${entry.kind} ${entry.reference} of ${formatNaira(entry.amountKobo)}`;
+    if (settled.has('lost_payment', entry.reference))
+        return entry.status !== 'paid' && `${name} was booked as paid, and is now ${entry.status}.`;
     if (!ours) {
         const hasMoved = STATUS_FOR[entry.status] !== 'reversed';
         return hasMoved && `${name} is ${entry.status} at the rails, and the ledger lacks it.`;
@@ -27,7 +46,8 @@ function comparePayment(entry, ours, { now }) {
         return `${name} went to another account than the ledger's.`;
     // Its job asks again within 10 minutes, and a pending one has a job.
     const isSettling = ours.status === 'pending' && now - ours.createdAt < STUCK_AFTER_MS;
-    if (isSettling || STATUS_FOR[entry.status] === ours.status) return null;
+    const isGivenUp = entry.status === 'pending' && settled.has('fail_payout', entry.reference);
+    if (isSettling || isGivenUp || STATUS_FOR[entry.status] === ours.status) return null;
     return `${name} is ${entry.status} at the rails and ${ours.status} in the ledger.`;
 }
 
@@ -64,8 +84,12 @@ async function* statementPages(rails, since) {
 }
 
 /** Holds each statement entry to the ledger. Adds the ids of the transactions met to `seen`. */
-async function railsAgainstLedger({ db, rails, now }, since, seen) {
-    const facts = { now: now(), networks: await db.selectFrom('networks').selectAll().execute() };
+async function railsAgainstLedger({ db, rails, now }, since, seen, settled) {
+    const facts = {
+        settled,
+        now: now(),
+        networks: await db.selectFrom('networks').selectAll().execute(),
+    };
     const differences = [];
     for await (const { entries, unreadable } of statementPages(rails, since)) {
         differences.push(...unreadable.map(describeEntry));
@@ -73,14 +97,15 @@ async function railsAgainstLedger({ db, rails, now }, since, seen) {
             // Money that was set aside is accounted for in suspense and under "Needs attention".
             if (held?.key) continue;
             if (held) seen.add(held.id);
-            differences.push(COMPARE[entry.kind](entry, held, facts));
+            if (settled.has('other', held?.reference ?? entry.reference?.toUpperCase())) continue;
+            differences.push(COMPARE[entry.kind](entry, settled.asSettled(held), facts));
         }
     }
     return differences.filter(Boolean);
 }
 
 /** Completed transactions that needed the rails and that their statement lacks. */
-async function ledgerAgainstRails({ database: { patientDb: db }, kinds }, since, seen) {
+async function ledgerAgainstRails({ database: { patientDb: db }, kinds }, since, seen, settled) {
     const onRails = [...kinds.values()].filter(({ rail }) => rail).map(({ name }) => name);
     const differences = [];
     let rows;
@@ -96,7 +121,10 @@ async function ledgerAgainstRails({ database: { patientDb: db }, kinds }, since,
             .limit(LEDGER_PAGE)
             .execute();
         for (const { id, reference, type } of rows) {
-            if (!seen.has(id))
+            if (
+                !seen.has(id) &&
+                !['take_back', 'other'].some((kind) => settled.has(kind, reference))
+            )
                 differences.push(
                     `${reference} (${type}) is completed, and the rails' statement lacks it.`,
                 );
@@ -107,9 +135,10 @@ async function ledgerAgainstRails({ database: { patientDb: db }, kinds }, since,
 
 async function statementDifferences(ctx, since) {
     const seen = new Set();
+    const settled = await readSettled(ctx.db);
     return [
-        ...(await railsAgainstLedger(ctx, since, seen)),
-        ...(await ledgerAgainstRails(ctx, since, seen)),
+        ...(await railsAgainstLedger(ctx, since, seen, settled)),
+        ...(await ledgerAgainstRails(ctx, since, seen, settled)),
     ];
 }
 

@@ -15,11 +15,14 @@ export const STATUS_FOR = {
     returned: 'reversed',
 };
 
+export const lostKey = (reference) => `${reference} lost`;
+
 /** Only a restored backup lacks a payment that we made. Its users could now spend that money again. */
 async function haltForLostPayment(trx, at, { kind, reference, status, amountKobo, accountNumber }) {
     const to = accountNumber ? ` to the account ${accountNumber}` : '';
     const summary = `The ${kind} ${reference} of ${formatNaira(amountKobo)}${to} is ${status} at the rails, and the ledger lacks it. Was an old backup restored?`;
-    const item = { key: `${reference} lost`, kind: 'lost_payment', summary };
+    const facts = { kind, reference, amountKobo, accountNumber };
+    const item = { key: lostKey(reference), kind: 'lost_payment', summary, facts };
     if (await wasFlagged(trx, item)) return;
     await setPauses(trx, { payoutsPaused: true, tradingPaused: true, transfersPaused: true });
     const action = 'paused payouts, trading and transfers';

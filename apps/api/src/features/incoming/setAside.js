@@ -2,9 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { DAY, plus } from '@crypto-naira/service/time';
 import { CRYPTO_DIGITS, Decimal, roundedDown } from '@crypto-naira/shared/amounts';
 import { sql } from 'kysely';
+import { flagForSupport, wasFlagged } from '../../db/attention.js';
+import { SYSTEM } from '../../db/auditLog.js';
 import { record } from '../../db/changes.js';
 import { notify } from '../../db/notify.js';
 import { HOUSE, move, outsideOf } from '../../ledger/postings.js';
+import { freeze } from '../../money/freezes.js';
 import { booking } from '../../money/transactions.js';
 import { isSameArrival } from './arrivals.js';
 import { OBSTACLES } from './obstacles.js';
@@ -88,9 +91,22 @@ async function withdraw(trx, { itemKey, notificationId }) {
         .execute();
 }
 
+/** No report undoes an adjustment. */
+async function contestSettled(trx, at, { key, summary }, { creditedUserId: userId }) {
+    const item = {
+        key: `${key} dropped`,
+        kind: 'contradiction',
+        summary: `${summary} was dropped after an adjustment settled it.`,
+        userId,
+    };
+    if (await wasFlagged(trx, item)) return;
+    await record(trx, at, flagForSupport(item), userId && freeze(SYSTEM, userId, item.summary));
+}
+
 /** Brings support's list, the owner's notice and `suspense` into line with an arrival's latest report. */
 export async function setAside(trx, at, arrival, earlier) {
     const { key, userId, currency, amount, status } = arrival;
+    if (earlier?.settledAt) return status === 'failed' && contestSettled(trx, at, arrival, earlier);
     const obstacle = arrival.obstacle ?? OBSTACLES.setAsideBefore;
     const wasShown = earlier && earlier.status !== 'failed';
     const stands = wasShown && status !== 'failed' && isSameArrival(earlier, arrival);
@@ -127,6 +143,7 @@ export function setAsidesOf(db, userId) {
         .select(['key as id', 'summary', 'status', 'inSuspense', 'createdAt'])
         .where('userId', '=', userId)
         .where('status', '<>', 'failed')
+        .where('settledAt', 'is', null)
         .orderBy('inSuspense', 'desc')
         .orderBy('createdAt', 'desc')
         .limit(100)

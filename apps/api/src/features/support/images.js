@@ -45,8 +45,8 @@ export async function cleanImage(bytes) {
     return turn.runExclusive(() => jpeg.toBuffer()).catch(unreadable);
 }
 
-export async function sendImage(db, res, where) {
-    const image = await findRow(db, 'images', where);
+export async function sendImage(db, res, where, table = 'images') {
+    const image = await findRow(db, table, where);
     const { jpeg } = found(image, 'image');
     res.type('jpeg').send(jpeg);
 }

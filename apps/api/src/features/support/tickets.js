@@ -2,6 +2,7 @@ import { findRow } from '@crypto-naira/service/db/findRow';
 import { digest } from '@crypto-naira/service/secrets';
 import { DAY } from '@crypto-naira/service/time';
 import { found, invalidField } from '@crypto-naira/shared/refusal';
+import { sql } from 'kysely';
 import { record } from '../../db/changes.js';
 import { makeOnce } from '../../db/makeOnce.js';
 import { notify } from '../../db/notify.js';
@@ -17,7 +18,7 @@ function firstLine(text) {
     return text.split(/\r?\n/)[0].replace(/^(.{79}).{2,}$/su, '$1…');
 }
 
-export function ticketView({ seq, ...ticket }) {
+function ticketView({ seq, waitingSince, ...ticket }) {
     return ticket;
 }
 
@@ -51,8 +52,14 @@ export async function listTickets(db, userId, { page, transactionRef } = {}) {
     return { tickets: rows.map(ticketView), nextPage };
 }
 
+/** A ticket that was already open keeps its place in the queue. */
 export async function setTicketStatus(db, at, id, status) {
-    await db.updateTable('tickets').set({ status, updatedAt: at }).where('id', '=', id).execute();
+    const waitingSince = status === 'open' ? sql`coalesce(waiting_since, ${at})` : null;
+    await db
+        .updateTable('tickets')
+        .set({ status, waitingSince, updatedAt: at })
+        .where('id', '=', id)
+        .execute();
 }
 
 /** A user's message opens a ticket again, even a closed one. */
@@ -117,14 +124,14 @@ export function replyAsUser(ctx, userId, id, message) {
     return writeAsUser(ctx, userId, { ...message, id }, (trx) => findTicket(trx, { id, userId }));
 }
 
-export async function replyAsAgent(trx, at, ticket, text) {
+export async function replyAsAgent(trx, at, ticket, text, title = 'Support replied') {
     await addMessage(trx, at, ticket, { sender: 'agent', text });
     const notice = {
         userId: ticket.userId,
         ticketId: ticket.id,
-        title: 'Support replied',
+        title,
         body: firstLine(text),
-        message: { kind: 'update', parts: ['Support replied: "', text, '" Answer in the app.'] },
+        message: { kind: 'update', parts: [`${title}: "`, text, '" Answer in the app.'] },
     };
     await record(trx, at, notify(notice));
 }

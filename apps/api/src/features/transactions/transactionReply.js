@@ -55,6 +55,9 @@ export const Transaction = object({
         confirmations: count,
         requiredConfirmations: count,
     }).nullable(),
+    adjustment: object({ id })
+        .nullable()
+        .describe('Staff made or ended it, and `note` may say why'),
     quiet: z.boolean().describe('A deposit under ₦10, which is listed only under its type'),
     timeline: z.array(object({ status, at: time })),
     sentAt: time.nullable().describe('When the rails were known to have the payment'),

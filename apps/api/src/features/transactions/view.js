@@ -17,9 +17,14 @@ export const TRANSACTION_TYPES = [
     ...new Set([...PAYMENT_KINDS.map(({ type }) => type), ...Object.keys(INCOMING_TITLES)]),
 ];
 
+export const adjustmentTitle = ({ direction }) =>
+    direction === 'in' ? 'Credited by support' : 'Taken back by support';
+
 function titleOf(row) {
     const kind = PAYMENT_KINDS.find(({ name }) => name === row.kind);
-    return (kind?.title ?? INCOMING_TITLES[row.type])(row);
+    return (kind?.title ?? (row.details.adjustment ? adjustmentTitle : INCOMING_TITLES[row.type]))(
+        row,
+    );
 }
 
 /** A transaction as the API shows it. */
@@ -52,6 +57,7 @@ export function transactionView(row) {
         bank: details.bank ?? null,
         bill: details.bill ?? null,
         deposit: details.deposit ?? null,
+        adjustment: details.adjustment ?? null,
         quiet: row.listing === 'quiet',
         timeline: row.timeline,
         sentAt: row.sentAt ?? null,

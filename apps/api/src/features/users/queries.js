@@ -1,4 +1,6 @@
 import { findRow } from '@crypto-naira/service/db/findRow';
+import { parseContact } from '@crypto-naira/shared/typedContact';
+import { parseUsername } from '@crypto-naira/shared/typedText';
 
 export function findUser(db, where) {
     return findRow(db, 'users', where);
@@ -36,4 +38,11 @@ export function userView(user) {
         pinLockedUntil: user.pinLockedUntil,
         createdAt: user.createdAt,
     };
+}
+
+/** The user with this phone number, e-mail address or username, however it was typed. */
+export async function findUserByAnyName(db, typed) {
+    const [contact, username] = [parseContact(typed).value, parseUsername(typed).value];
+    if (contact) return findUser(db, contactColumn(contact));
+    return username && findUser(db, { username });
 }

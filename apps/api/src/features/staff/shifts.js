@@ -4,7 +4,9 @@ import { HOUR, plus } from '@crypto-naira/service/time';
 import { Refusal, signedOut } from '@crypto-naira/shared/refusal';
 import { parse } from 'cookie';
 import { audited } from '../../db/auditLog.js';
-import { hashPassword, provePassword, strangerThrottles } from '../auth/passwords.js';
+import { provePassword, strangerThrottles } from '../auth/passwords.js';
+import { proveAuthenticator } from './authenticator.js';
+import { requireRole } from './roles.js';
 
 const COOKIE = 'agent_session';
 const SHIFT_MS = 12 * HOUR;
@@ -13,18 +15,7 @@ function cookieOptions({ mode }) {
     return { httpOnly: true, sameSite: 'strict', secure: mode === 'live', path: '/console' };
 }
 
-/** Adds an agent. One who is already there gets the new password and is signed out. */
-export async function saveAgent(db, { email, name, password }) {
-    const passwordHash = await hashPassword(password);
-    await removeAgent(db, email);
-    await db.insertInto('agents').values({ email, name, passwordHash }).execute();
-}
-
-export function removeAgent(db, email) {
-    return db.deleteFrom('agents').where('email', '=', email).returning('id').executeTakeFirst();
-}
-
-export async function signInAgent(ctx, { email, password }, address, res) {
+export async function signInAgent(ctx, { email, password, code }, address, res) {
     const agent = await findRow(ctx.db, 'agents', { email });
     await provePassword(ctx, {
         passwordHash: agent?.passwordHash,
@@ -32,6 +23,8 @@ export async function signInAgent(ctx, { email, password }, address, res) {
         throttles: strangerThrottles(`agent ${email}`, address),
         wrongMessage: 'That e-mail and password do not match.',
     });
+    const gaveCode = ctx.settings.mode === 'live';
+    if (gaveCode) await proveAuthenticator(ctx, agent, code);
     const token = randomToken();
     const expiresAt = plus(ctx.now(), SHIFT_MS);
     await ctx.db
@@ -40,10 +33,13 @@ export async function signInAgent(ctx, { email, password }, address, res) {
             tokenHash: digest(token),
             agentId: agent.id,
             csrfToken: randomToken(),
+            gaveCode,
             expiresAt,
         })
         .execute();
-    await audited(ctx, email, () => ({ action: 'signed in' }));
+    const detail =
+        gaveCode && agent.authenticatorStep === null ? 'Enrolled an authenticator' : undefined;
+    await audited(ctx, email, () => ({ action: 'signed in', detail }));
     res.cookie(COOKIE, token, { ...cookieOptions(ctx.settings), maxAge: SHIFT_MS });
 }
 
@@ -56,16 +52,18 @@ export function identifyAgent(ctx, req) {
     return ctx.db
         .selectFrom('agentSessions')
         .innerJoin('agents', 'id', 'agentId')
-        .select(['agentId', 'email', 'name', 'tokenHash', 'csrfToken'])
+        .select(['agentId', 'email', 'name', 'role', 'tokenHash', 'csrfToken'])
         .where('tokenHash', '=', digest(parse(req.headers.cookie ?? '')[COOKIE] ?? ''))
         .where('expiresAt', '>', ctx.now())
+        .where('gaveCode', '=', ctx.settings.mode === 'live')
         .executeTakeFirst();
 }
 
 /** A request that changes anything must also carry the session's CSRF token. */
-export function requireAgent(req) {
+export function requireAgent(req, role) {
     if (!req.auth) throw signedOut();
     if (req.method !== 'GET' && !isSameSecret(req.get('x-csrf-token') ?? '', req.auth.csrfToken)) {
         throw new Refusal('FORBIDDEN', 'This page is out of date. Reload it and try again.');
     }
+    requireRole(req.auth, role);
 }
