@@ -7,6 +7,7 @@ import { CrashBoundary } from './components/CrashBoundary';
 import { StatusStrip } from './components/StatusStrip';
 import { SignedIn } from './navigation/signedInEntry';
 import { NeedsPin, SignedOut } from './navigation/SignedOut';
+import { tellHost } from './platform/host';
 import { KeyboardProvider } from './platform/keyboard';
 import { useConnectionWatch } from './providers/useConnectionWatch';
 import { restoreSession, useSession } from './stores/session';
@@ -15,6 +16,7 @@ import { FONT_FILES, themedStyles, useColors } from './theme';
 function Screens() {
     const userId = useSession(({ session }) => session?.userId);
     const hasPin = useSession(({ session }) => session?.hasPin);
+    useEffect(() => tellHost(userId), [userId]);
     if (!userId) return <SignedOut />;
     return hasPin ? <SignedIn key={userId} userId={userId} /> : <NeedsPin />;
 }

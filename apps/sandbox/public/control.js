@@ -25,6 +25,7 @@ const byId = (id) => document.getElementById(id);
 const sending = byId('deposits').elements;
 const conditions = document.querySelectorAll('[data-condition]');
 let state;
+let phoneUserId;
 let followed;
 let shownState;
 
@@ -68,17 +69,10 @@ function paymentRow(kind, { reference, status, amount, ...to }) {
     );
 }
 
-const isDemo = ({ ownerId }) => ownerId === state.demo?.userId;
-
-/** Lists the destinations, and fills the field whenever a newer one than the ready account's appears. */
-function offer(input, destinations) {
-    input.list.replaceChildren(
-        ...destinations.map(
-            (each) => new Option(isDemo(each) ? 'Ready account' : each.name, each.value),
-        ),
-    );
-    const newest = destinations.find((each) => !isDemo(each))?.value ?? '';
-    if (newest !== (input.dataset.offered ?? '')) input.value = input.dataset.offered = newest;
+/** Fills a field whenever its destination changes, and otherwise leaves what was typed. */
+function offer(input, destination = '') {
+    if (destination !== (input.dataset.offered ?? ''))
+        input.value = input.dataset.offered = destination;
 }
 
 function showNetworks() {
@@ -97,9 +91,9 @@ function chooseNetworkOf(addresses) {
     if (match) sending.network.value = match.network;
 }
 
-/** Follows the network that was last opened under Receive. */
+/** Follows the network that a new user last opened under Receive. The ready account has them all. */
 function followPhone() {
-    const opened = state.addresses.filter((each) => !isDemo(each));
+    const opened = state.addresses.filter(({ ownerId }) => ownerId !== state.demo?.userId);
     const seen = JSON.stringify([sending.assetCode.value, opened[0]]);
     if (seen !== followed) chooseNetworkOf(opened);
     followed = seen;
@@ -107,15 +101,9 @@ function followPhone() {
 
 function showDestinations() {
     followPhone();
-    const onNetwork = state.addresses.filter(({ network }) => network === sending.network.value);
-    offer(
-        sending.address,
-        onNetwork.map((each) => ({ ...each, name: NETWORKS[each.network], value: each.address })),
-    );
-    offer(
-        byId('transfers').elements.accountNumber,
-        state.virtualAccounts.map((each) => ({ ...each, value: each.accountNumber })),
-    );
+    const onNetwork = state.addresses.find(({ network }) => network === sending.network.value);
+    offer(sending.address, onNetwork?.address);
+    offer(byId('transfers').elements.accountNumber, state.virtualAccounts[0]?.accountNumber);
 }
 
 function showSwitches() {
@@ -148,7 +136,7 @@ function show() {
 
 async function refresh() {
     try {
-        state = await call('GET', 'state');
+        state = await call('GET', `state?owner=${phoneUserId ?? state?.demo?.userId ?? 'none'}`);
         byId('problem').textContent = '';
     } catch {
         byId('problem').textContent = 'The sandbox is not answering. Start it again.';
@@ -201,6 +189,10 @@ byId('price-mode').onchange = ({ target }) => change('prices', { mode: target.va
 for (const select of conditions)
     select.onchange = () =>
         change('conditions', { [select.dataset.condition]: JSON.parse(select.value) });
+
+window.addEventListener('message', ({ source, data }) => {
+    if (source === byId('app').contentWindow) phoneUserId = data.userId;
+});
 
 await refresh();
 byId('payout-bank').append(...state.banks.map(({ code, name }) => new Option(name, code)));

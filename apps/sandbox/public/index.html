@@ -53,9 +53,12 @@
                         <code data-demo="contact"></code> password
                         <code data-demo="password"></code> PIN <code data-demo="pin"></code>
                     </dd>
-                    <dt>Agent, in the <a id="console" target="_blank">support console</a></dt>
+                    <dt>
+                        Two managers, in the <a id="console" target="_blank">support console</a>
+                    </dt>
                     <dd>
-                        <code data-demo="agentEmail"></code> password
+                        <code data-demo="agentEmail"></code> and
+                        <code data-demo="managerEmail"></code> password
                         <code data-demo="agentPassword"></code>
                     </dd>
                 </dl>
@@ -102,11 +105,9 @@
                     <label class="wide"
                         >To address<input
                             name="address"
-                            list="addresses"
                             placeholder="Fills in when you first open Receive"
                             autocomplete="off"
                     /></label>
-                    <datalist id="addresses"></datalist>
                     <button>Send crypto</button>
                     <output></output>
                 </form>
@@ -120,11 +121,9 @@
                     <label class="wide"
                         >To account<input
                             name="accountNumber"
-                            list="accounts"
                             placeholder="Fills in when you first open Add naira"
                             autocomplete="off"
                     /></label>
-                    <datalist id="accounts"></datalist>
                     <button>Send naira</button>
                     <output></output>
                 </form>

@@ -43,7 +43,8 @@ const transferSchema = z.object({
 
 const newest = (rows) => rows.slice(-SHOWN_ROWS).reverse();
 
-function stateOf(world, setup) {
+function stateOf(world, setup, ownerId) {
+    const owned = (rows) => newest(rows.filter((row) => !ownerId || row.ownerId === ownerId));
     const shown = (payment) => ({
         ...payment,
         amount: formatNaira(payment.amountKobo),
@@ -61,8 +62,8 @@ function stateOf(world, setup) {
         },
         conditions: world.conditions.all(),
         messages: newest(world.messages.all()),
-        addresses: newest(world.chain.addresses()),
-        virtualAccounts: newest(world.virtualBank.accounts()),
+        addresses: owned(world.chain.addresses()),
+        virtualAccounts: owned(world.virtualBank.accounts()),
         payouts: newest(world.payouts.all()).map(shown),
         bills: newest(world.bills.all()).map(shown),
         waitingEvents: world.outbox.waiting(),
@@ -72,7 +73,7 @@ function stateOf(world, setup) {
 /** What the control page does to the outside world. */
 export function controlRoutes(world, setup) {
     const router = express.Router();
-    router.get('/state', (_req, res) => res.json(stateOf(world, setup)));
+    router.get('/state', (req, res) => res.json(stateOf(world, setup, req.query.owner)));
     router.put('/demo', (req, res) =>
         res.json(world.notes.set('demo', z.record(z.string()).parse(req.body))),
     );

@@ -25,13 +25,25 @@
         @apply min-h-11 w-full rounded-xl border border-slate-300 bg-white px-3 py-2 text-base outline-brand placeholder:text-quiet;
     }
     .button {
-        @apply inline-flex min-h-11 shrink-0 cursor-pointer items-center justify-center gap-2 rounded-xl border border-slate-300 bg-white px-4 font-semibold active:opacity-70 disabled:opacity-50;
+        @apply inline-flex min-h-11 max-w-full shrink-0 cursor-pointer items-center justify-center gap-2 rounded-xl border border-slate-300 bg-white px-4 font-semibold active:opacity-70 disabled:opacity-50;
     }
     .button.main {
         @apply border-brand bg-brand text-white;
     }
     .link {
         @apply font-semibold text-brand hover:underline;
+    }
+    .figures {
+        @apply w-full text-right whitespace-nowrap tabular-nums;
+        :is(th, td) {
+            @apply px-4 py-3 first:text-left;
+        }
+        thead th {
+            @apply font-medium text-quiet;
+        }
+        tbody tr {
+            @apply border-t border-slate-200;
+        }
     }
     .warning {
         @apply rounded-xl bg-amber-100 p-3 font-medium text-amber-900;

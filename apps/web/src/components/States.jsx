@@ -23,7 +23,7 @@ export function Loaded({ query, children }) {
 }
 
 export function Rows({ items, empty, children }) {
-    if (items.length === 0) return <p className="card text-quiet">{empty}</p>;
+    if (items.length === 0) return empty && <p className="card text-quiet">{empty}</p>;
     return (
         <ul className="rows">
             {items.map((item, place) => (

@@ -1,40 +1,67 @@
+import { createContext, useContext, useState } from 'react';
 import { Problem } from '../components/States.jsx';
 import { useAction } from './api.js';
 
-export function ActionButton({ path, method, body, done, children }) {
-    const { mutate, isPending, isSuccess, error } = useAction(path, method);
+/** `done(reply)` says what came of it. The second click of a double click does nothing. */
+export function ActionButton({ path, method, body, done, disabled, main, children, ...callbacks }) {
+    const { send, isPending, isSuccess, data, error } = useAction(path, { method, ...callbacks });
     return (
         <>
             <button
                 type="button"
-                className="button"
-                disabled={isPending}
-                onClick={() => mutate(body)}
+                className={`button ${main ? 'main' : ''}`}
+                disabled={disabled || isPending}
+                onClick={({ detail }) => detail < 2 && send(body)}
             >
                 {children}
             </button>
-            {isSuccess && done && <output className="text-quiet">{done}</output>}
+            {isSuccess && done && <output className="text-quiet">{done(data)}</output>}
             <Problem error={error} />
         </>
     );
 }
 
-/** Posts its fields, with `body`. They are cleared only once that has worked. `more` goes beside its button. */
-export function ActionForm({ path, body, label, main, more, children }) {
-    const { mutate, isPending, error } = useAction(path);
+/** What is typed into a form outlasts leaving its page, for as long as the tab is open. */
+function useDraft(name) {
+    const [draft, setDraft] = useState(() => JSON.parse(sessionStorage.getItem(name)));
+    function save(next) {
+        sessionStorage.setItem(name, JSON.stringify(next));
+        setDraft(next);
+    }
+    return [draft, save];
+}
+
+const Typed = createContext(null);
+
+/**
+ * Posts its inputs, with `body`. From the first key pressed its `label` and `body` stay as they
+ * were, so it does what its agent saw, or is refused. `more` goes beside its button.
+ */
+export function ActionForm({ path, name = path, body, label, main, more, onDone, children }) {
+    const [draft, setDraft] = useDraft(name);
+    const seen = draft ?? { body, label, values: {} };
+    const { send, isPending, error } = useAction(path, {
+        onSuccess(reply) {
+            setDraft(null);
+            onDone?.(reply);
+        },
+        onError: ({ code }) => code === 'CHANGED' && setDraft(null),
+    });
+    function type(field, value) {
+        const values = { ...seen.values, [field]: value };
+        const key = crypto.getRandomValues(new Uint32Array(4)).join('-');
+        setDraft(Object.values(values).some(Boolean) ? { ...seen, values, key } : null);
+    }
     function submit(event) {
         event.preventDefault();
-        const form = event.target;
-        mutate(
-            { ...Object.fromEntries(new FormData(form)), ...body },
-            { onSuccess: () => form.reset() },
-        );
+        const fields = new FormData(event.target, event.nativeEvent.submitter);
+        send({ ...seen.body, ...Object.fromEntries(fields) }, seen.key);
     }
     return (
         <form className="flex flex-wrap items-end gap-2" onSubmit={submit}>
-            {children}
+            <Typed value={{ values: seen.values, type, isPending }}>{children}</Typed>
             <button className={`button ${main ? 'main' : ''}`} disabled={isPending}>
-                {label}
+                {seen.label}
             </button>
             {more}
             <Problem error={error} />
@@ -42,11 +69,27 @@ export function ActionForm({ path, body, label, main, more, children }) {
     );
 }
 
-export function Input({ label, as: Control = 'input', wide, ...props }) {
+/** With `options`, which are `[value, label]` pairs, it is a list to choose from. */
+export function Input({ label, as = 'input', wide, options, defaultValue, ...props }) {
+    const form = useContext(Typed);
+    const Control = options ? 'select' : as;
+    const state = form
+        ? {
+              value: form.values[props.name] ?? defaultValue ?? options?.[0][0] ?? '',
+              readOnly: form.isPending,
+              onChange: ({ target }) => form.type(props.name, target.value),
+          }
+        : { defaultValue };
     return (
-        <label className={`grow space-y-1 ${wide ? 'w-full' : 'basis-40'}`}>
+        <label className={`min-w-0 grow space-y-1 ${wide ? 'w-full' : 'basis-40'}`}>
             <span className="block font-medium text-quiet">{label}</span>
-            <Control required className="field" {...props} />
+            <Control required aria-label={label} className="field" {...state} {...props}>
+                {options?.map(([value, name]) => (
+                    <option key={value} value={value}>
+                        {name}
+                    </option>
+                ))}
+            </Control>
         </label>
     );
 }

@@ -1,16 +1,18 @@
 import { formatLagosDateTime } from '@crypto-naira/shared/lagosTime';
 import { Loaded, Rows } from '../components/States.jsx';
-import { useRead } from './api.js';
-import { UserLink } from './Transactions.jsx';
+import { Input } from './Actions.jsx';
+import { useFiltered } from './api.js';
+import { Filters, Pager } from './Lists.jsx';
+import { UserLink } from './UserLink.jsx';
 
-export function Actions({ actions }) {
+export function LogEntries({ actions, hidesUser }) {
     return (
-        <Rows items={actions} empty="Nothing yet.">
+        <Rows items={actions} empty="No entries.">
             {(entry) => (
                 <>
                     <p>
                         <b className="font-semibold">{entry.actor}</b> {entry.action}{' '}
-                        {entry.userId && <UserLink {...entry} />}
+                        {!hidesUser && <UserLink {...entry} />}
                     </p>
                     <p className="text-quiet">
                         {[formatLagosDateTime(entry.createdAt), entry.detail]
@@ -26,12 +28,35 @@ export function Actions({ actions }) {
 export function LogPage() {
     return (
         <>
-            <h1 className="page-title">Log</h1>
-            <p className="text-quiet">
-                The latest 100 actions of agents and operators, in Lagos time.
-            </p>
-            <Loaded query={useRead('/log')}>
-                {({ actions }) => <Actions actions={actions} />}
+            <Filters label="Filter">
+                {({ q, from, to, userId }) => (
+                    <>
+                        <Input label="Who, or what" name="q" required={false} defaultValue={q} />
+                        <Input
+                            label="From"
+                            name="from"
+                            type="date"
+                            required={false}
+                            defaultValue={from}
+                        />
+                        <Input
+                            label="To"
+                            name="to"
+                            type="date"
+                            required={false}
+                            defaultValue={to}
+                        />
+                        <input type="hidden" name="userId" defaultValue={userId} />
+                    </>
+                )}
+            </Filters>
+            <Loaded query={useFiltered('/log')}>
+                {({ actions, nextPage }) => (
+                    <>
+                        <LogEntries actions={actions} />
+                        <Pager nextPage={nextPage} />
+                    </>
+                )}
             </Loaded>
         </>
     );

@@ -1,19 +1,31 @@
 import { formatLagosDateTime } from '@crypto-naira/shared/lagosTime';
 import { Link, useSearchParams } from 'react-router';
+import { Choices } from '../components/Choices.jsx';
 import { Loaded, Rows } from '../components/States.jsx';
 import { Status } from '../components/Status.jsx';
-import { useRead } from './api.js';
+import { useFiltered } from './api.js';
+import { Pager } from './Lists.jsx';
+import { Frozen } from './UserLink.jsx';
+
+const STATUSES = [
+    ['open', 'Open'],
+    ['answered', 'Answered'],
+    ['closed', 'Closed'],
+];
 
 export function Tickets({ tickets, empty }) {
     return (
         <Rows items={tickets} empty={empty}>
-            {({ id, subject, status, fullName, updatedAt }) => (
+            {({ id, subject, status, fullName, frozenReason, waitingSince, updatedAt }) => (
                 <Link to={`/tickets/${id}`} className="flex items-start justify-between gap-3">
                     <span>
                         <span className="link block">{subject}</span>
                         <span className="text-quiet">
-                            {[fullName, formatLagosDateTime(updatedAt)].filter(Boolean).join(' · ')}
+                            {fullName && `${fullName} · `}
+                            {waitingSince && 'Waiting since '}
+                            {formatLagosDateTime(waitingSince ?? updatedAt)}
                         </span>
+                        <Frozen frozenReason={frozenReason} />
                     </span>
                     <Status of={status} />
                 </Link>
@@ -23,25 +35,23 @@ export function Tickets({ tickets, empty }) {
 }
 
 export function QueuePage() {
-    const [params, setParams] = useSearchParams({ status: 'open' });
-    const status = params.get('status');
+    const [params, setParams] = useSearchParams();
+    const status = params.get('status') ?? 'open';
     return (
         <>
-            <h1 className="page-title">Tickets</h1>
-            <div className="flex flex-wrap gap-2">
-                {['open', 'answered', 'closed'].map((each) => (
-                    <button
-                        key={each}
-                        aria-pressed={each === status}
-                        className={`button capitalize ${each === status ? 'main' : ''}`}
-                        onClick={() => setParams({ status: each })}
-                    >
-                        {each}
-                    </button>
-                ))}
-            </div>
-            <Loaded query={useRead(`/tickets?${params}`)}>
-                {({ tickets }) => <Tickets tickets={tickets} empty={`No tickets are ${status}.`} />}
+            <Choices
+                label="Status"
+                options={STATUSES}
+                value={status}
+                onChange={(next) => setParams({ status: next })}
+            />
+            <Loaded query={useFiltered('/tickets')}>
+                {({ tickets, nextPage }) => (
+                    <>
+                        <Tickets tickets={tickets} empty={`No tickets are ${status}.`} />
+                        <Pager nextPage={nextPage} />
+                    </>
+                )}
             </Loaded>
         </>
     );

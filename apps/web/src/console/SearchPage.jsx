@@ -2,45 +2,44 @@ import { useSearchParams } from 'react-router';
 import { Loaded, Rows } from '../components/States.jsx';
 import { Input } from './Actions.jsx';
 import { useRead } from './api.js';
-import { Transactions, UserLink } from './Transactions.jsx';
+import { Filters } from './Lists.jsx';
+import { Transactions } from './Transactions.jsx';
+import { UserLink } from './UserLink.jsx';
 
 function Results({ users, transactions }) {
-    if (transactions.length > 0) return <Transactions transactions={transactions} open />;
+    const empty = 'Nothing matches. A search needs whole names, or a whole number or reference.';
     return (
-        <Rows
-            items={users}
-            empty="Nothing matches. A search needs the whole reference, number or name."
-        >
-            {({ id, fullName, username, phone, email }) => (
-                <>
-                    <UserLink userId={id} fullName={fullName} />
-                    <p className="text-quiet">
-                        @{username} · {phone ?? email}
-                    </p>
-                </>
-            )}
-        </Rows>
+        <>
+            <Rows items={users} empty={transactions.length === 0 && empty}>
+                {(user) => (
+                    <>
+                        <UserLink userId={user.id} {...user} />
+                        <p className="text-quiet">
+                            @{user.username} ·{' '}
+                            {user.phone ?? user.email ?? `${user.closedContact}, closed`}
+                        </p>
+                    </>
+                )}
+            </Rows>
+            <Transactions transactions={transactions} open />
+        </>
     );
 }
 
 export function SearchPage() {
-    const [params, setParams] = useSearchParams();
+    const [params] = useSearchParams();
     const query = useRead(`/search?${params}`, { enabled: params.has('q') });
-    function search(event) {
-        event.preventDefault();
-        setParams(new URLSearchParams(new FormData(event.target)));
-    }
     return (
         <>
-            <h1 className="page-title">Search</h1>
-            <form className="flex flex-wrap items-end gap-2" onSubmit={search}>
-                <Input
-                    label="Reference, NIP session id, phone, e-mail or username"
-                    name="q"
-                    defaultValue={params.get('q')}
-                />
-                <button className="button main">Search</button>
-            </form>
+            <Filters label="Search">
+                {({ q }) => (
+                    <Input
+                        label="Name, contact, username, account number, address, reference, session id or transaction hash"
+                        name="q"
+                        defaultValue={q}
+                    />
+                )}
+            </Filters>
             {params.has('q') && <Loaded query={query}>{(found) => <Results {...found} />}</Loaded>}
         </>
     );

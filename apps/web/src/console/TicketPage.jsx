@@ -5,7 +5,7 @@ import { Status } from '../components/Status.jsx';
 import { ActionButton, ActionForm, Input } from './Actions.jsx';
 import { useRead } from './api.js';
 import { Transactions, UserTransactions } from './Transactions.jsx';
-import { UserCard } from './UserCard.jsx';
+import { SetAsides, UserCard } from './UserCard.jsx';
 
 function Message({ from, text, imageUrl, createdAt }) {
     return (
@@ -39,7 +39,9 @@ function TransactionInQuestion({ reference }) {
 
 function Ticket({ id, userId, subject, status, transactionRef, messages }) {
     const close = status !== 'closed' && (
-        <ActionButton path={`/tickets/${id}/close`}>Close ticket</ActionButton>
+        <ActionButton path={`/tickets/${id}/close`} body={{ lastMessageId: messages.at(-1).id }}>
+            Close ticket
+        </ActionButton>
     );
     return (
         <div className="grid items-start gap-4 lg:grid-cols-2">
@@ -62,7 +64,12 @@ function Ticket({ id, userId, subject, status, transactionRef, messages }) {
             </section>
             <section className="space-y-4">
                 <Loaded query={useRead(`/users/${userId}`)}>
-                    {(file) => <UserCard {...file} />}
+                    {(file) => (
+                        <>
+                            <UserCard {...file} />
+                            <SetAsides {...file} />
+                        </>
+                    )}
                 </Loaded>
                 <UserTransactions userId={userId} />
             </section>

@@ -1,25 +1,26 @@
-import { formatCrypto, formatNaira } from '@crypto-naira/shared/format';
-import { formatLagosDateTime } from '@crypto-naira/shared/lagosTime';
+import { formatCrypto, formatNaira, formatPowerToken } from '@crypto-naira/shared/format';
+import { formatLagosDateTime, formatLagosTime } from '@crypto-naira/shared/lagosTime';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { Link } from 'react-router';
 import { Facts } from '../components/Facts.jsx';
 import { Loaded, Rows } from '../components/States.jsx';
 import { Status } from '../components/Status.jsx';
 import { request } from '../request.js';
 import { ActionButton } from './Actions.jsx';
+import { AdjustLink } from './adjustments/AdjustLink.jsx';
 import { BASE } from './api.js';
+import { Section } from './Lists.jsx';
+import { UserLink } from './UserLink.jsx';
 
-export function UserLink({ userId, fullName }) {
-    return (
-        <Link className="link" to={`/users/${userId}`}>
-            {fullName}
-        </Link>
-    );
+function answerInWords({ said, at }) {
+    const words = said
+        ? `said ${said === 'unknown' ? 'that they never had it' : said}`
+        : 'did not answer';
+    return `At ${formatLagosTime(at, { seconds: true })} the rails ${words}.`;
 }
 
 export function RequeryButton({ id }) {
     return (
-        <ActionButton path={`/transactions/${id}/requery`} done="Asked the rails.">
+        <ActionButton path={`/transactions/${id}/requery`} done={answerInWords}>
             Re-query now
         </ActionButton>
     );
@@ -34,6 +35,13 @@ function Details({ transaction }) {
         ['Payout', payoutKobo && formatNaira(payoutKobo)],
         ['With', transaction.counterparty],
         ['Account', bank?.accountNumber],
+        ['Number', bill?.customerNumber],
+        [
+            'Token',
+            transaction.token
+                ? formatPowerToken(transaction.token)
+                : transaction.tokenDue && 'Not come yet',
+        ],
         ['Note', transaction.note],
         ['NIP session id', transaction.sessionId],
         [
@@ -59,13 +67,16 @@ function Details({ transaction }) {
             {(bank ?? bill) && (
                 <div className="flex flex-wrap items-center gap-3">
                     <RequeryButton id={id} />
+                    {transaction.status === 'pending' && (
+                        <AdjustLink propose="fail_payout" reference={transaction.reference} />
+                    )}
                 </div>
             )}
         </div>
     );
 }
 
-export function Transactions({ transactions, open, empty = 'No transactions.' }) {
+export function Transactions({ transactions, open, empty }) {
     return (
         <Rows items={transactions} empty={empty}>
             {(transaction) => (
@@ -99,11 +110,13 @@ export function UserTransactions({ userId }) {
         refetchInterval: 5000,
     });
     return (
-        <>
-            <h2 className="text-base font-semibold">Transactions</h2>
+        <Section title="Transactions">
             <Loaded query={query}>
                 {({ pages }) => (
-                    <Transactions transactions={pages.flatMap((page) => page.transactions)} />
+                    <Transactions
+                        transactions={pages.flatMap((page) => page.transactions)}
+                        empty="No transactions."
+                    />
                 )}
             </Loaded>
             {query.hasNextPage && (
@@ -111,6 +124,6 @@ export function UserTransactions({ userId }) {
                     Show more
                 </button>
             )}
-        </>
+        </Section>
     );
 }

@@ -1,15 +1,18 @@
 import { formatCrypto, formatNaira } from '@crypto-naira/shared/format';
 import { Facts } from '../components/Facts.jsx';
-import { Status } from '../components/Status.jsx';
+import { Rows } from '../components/States.jsx';
 import { ActionButton, ActionForm, Input } from './Actions.jsx';
-import { UserLink } from './Transactions.jsx';
+import { AdjustLink } from './adjustments/AdjustLink.jsx';
+import { useAgent } from './api.js';
+import { Section } from './Lists.jsx';
+import { UserLink } from './UserLink.jsx';
 
-export function UserCard({ user, nairaKobo, wallets, limits }) {
-    const { id, fullName, tier, frozen } = user;
-    const otherTier = tier === 1 ? 2 : 1;
+export function UserCard({ user, nairaKobo, wallets, limits, bankAccounts }) {
+    const { id, tier, frozen, frozenReason } = user;
+    const isSenior = useAgent().role !== 'agent';
     const facts = [
         ['Username', `@${user.username}`],
-        ['Contact', user.phone ?? user.email],
+        ['Contact', user.phone ?? user.email ?? `${user.closedContact}, closed`],
         ['Tier', tier],
         ['Used today', `${formatNaira(limits.usedTodayKobo)} of ${formatNaira(limits.dailyKobo)}`],
         ['Naira', formatNaira(nairaKobo)],
@@ -17,27 +20,60 @@ export function UserCard({ user, nairaKobo, wallets, limits }) {
             asset.name,
             balance !== '0' && formatCrypto(balance, assetCode),
         ]),
+        ...bankAccounts.map((each) => [`${each.bankName} ${each.accountNumber}`, each.accountName]),
     ];
     return (
         <div className="card space-y-4">
-            <h2 className="flex items-center justify-between gap-3 text-base">
-                <UserLink userId={id} fullName={fullName} />
-                {frozen && <Status of="frozen" />}
+            <h2>
+                <UserLink userId={id} {...user} />
             </h2>
             <Facts facts={facts} />
-            <ActionButton path={`/users/${id}/tier`} body={{ tier: otherTier }}>
-                Set to tier {otherTier}
-            </ActionButton>
-            <ActionForm
-                path={`/users/${id}/frozen`}
-                body={{ frozen: !frozen }}
-                label={frozen ? 'Unfreeze' : 'Freeze'}
-            >
-                <Input
-                    label={`Reason to ${frozen ? 'allow' : 'stop'} their payments`}
-                    name="reason"
-                />
-            </ActionForm>
+            {isSenior && (
+                <div className="flex flex-wrap gap-2">
+                    {[1, 2].map((each) => (
+                        <ActionButton
+                            key={each}
+                            path={`/users/${id}/tier`}
+                            body={{ tier: each }}
+                            disabled={each === tier}
+                        >
+                            Set to tier {each}
+                        </ActionButton>
+                    ))}
+                </div>
+            )}
+            {(isSenior || !frozen) && (
+                <ActionForm
+                    path={`/users/${id}/frozen`}
+                    body={{ frozen: !frozen, seenReason: frozenReason }}
+                    label={frozen ? 'Unfreeze' : 'Freeze'}
+                >
+                    <Input label="Reason" name="reason" />
+                </ActionForm>
+            )}
         </div>
+    );
+}
+
+export function SetAsides({ setAsides }) {
+    if (setAsides.length === 0) return null;
+    return (
+        <Section title="Not credited">
+            <Rows items={setAsides}>
+                {(aside) => (
+                    <>
+                        <p>
+                            {aside.summary}{' '}
+                            <UserLink
+                                userId={aside.userId}
+                                fullName={aside.fullName}
+                                frozenReason={aside.frozenReason}
+                            />
+                        </p>
+                        <AdjustLink propose="credit" setAside={aside.id} />
+                    </>
+                )}
+            </Rows>
+        </Section>
     );
 }
