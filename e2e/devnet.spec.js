@@ -138,7 +138,9 @@ test('a dollar request is paid in two parts on the node, and its requester sells
     await shows('This request is paid');
     await shows('Print receipt');
 
-    await phone.tap('Dismiss', 'Sell now');
+    await phone.sees('250 USDT has arrived');
+    await phone.seesNo('USDT received');
+    await phone.tap('Sell now');
     await expect(phone.field('You sell (USDT)')).toHaveValue('250');
     await phone.tap('Confirm');
     await phone.enterPin(DEMO.pin);

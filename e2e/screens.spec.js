@@ -3,7 +3,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { openConsole } from './support/console.js';
 import { expect, newPhoneNumber, test } from './support/fixtures.js';
-import { PASSWORD } from './support/phone.js';
+import { PASSWORD, PIN } from './support/phone.js';
 
 const LOOKS = {
     390: { viewport: { width: 390, height: 844 } },
@@ -247,7 +247,9 @@ for (const [look, options] of Object.entries(LOOKS)) {
         if (look.includes('large')) return;
         test('the web pages', async ({ page, stack }) => {
             const inspect = inspector(page);
-            const user = await stack.newUser({ USDT: '10' });
+            const user = await stack.newUser({ USDT: '50' });
+            await user.outcomeOf(await user.sell('40', PIN));
+            await user.receive('USDT', '77', { assetCode: 'USDC' });
             const { id } = await user.api('POST', '/tickets', { text: 'Where is my money?' });
             const { shareUrl } = await user.api('POST', '/requests', {
                 payerLabel: 'A client',
@@ -280,6 +282,10 @@ for (const [look, options] of Object.entries(LOOKS)) {
                 `search?q=${user.username}`,
                 `users/${user.id}`,
                 'log',
+                'status',
+                'limits',
+                'finance',
+                'adjustments?propose=other',
             ]) {
                 await page.goto(`${stack.appUrl}/console/${path}`);
                 await inspect(`web-${path.replace(/[/?].*/, '-one')}`);

@@ -1,4 +1,4 @@
-import { execFile, spawnSync } from 'node:child_process';
+import { execFile, execFileSync, spawnSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -37,6 +37,14 @@ export async function createDatabase(serverUrl) {
     await client.connect();
     await client.query(`create database ${name}`).finally(() => client.end());
     return Object.assign(new URL(serverUrl), { pathname: name }).href;
+}
+
+/** Backs a database up as the manual says to, restores it beside itself, and returns that one's address. */
+export async function copyDatabase(databaseUrl) {
+    const copy = await createDatabase(databaseUrl);
+    const input = execFileSync(postgresProgram('pg_dump'), ['--format=custom', databaseUrl]);
+    execFileSync(postgresProgram('pg_restore'), ['--exit-on-error', '--dbname', copy], { input });
+    return copy;
 }
 
 /** A throwaway PostgreSQL on loopback, with fsync on. It goes when this process ends. */

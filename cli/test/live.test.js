@@ -1,32 +1,13 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
-import { once } from 'node:events';
-import { createServer, request } from 'node:http';
 import { after, before, describe, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { sandboxSecrets } from '@crypto-naira/service/sandboxSecrets';
-import { createDatabase, postgresProgram } from '../../scripts/postgres.js';
+import { liveEnv } from '../../scripts/liveEnv.js';
+import { copyDatabase } from '../../scripts/postgres.js';
 import { CLI, freePort, runCli, startProcess } from '../../scripts/processes.js';
 import { clientFor, sandboxEnv, urlAt } from '../../scripts/sandboxEnv.js';
 
 const SERVER = process.env.TEST_DATABASE_URL;
 const PIN = '4821';
-
-/** Stands in for an operator's connector: it takes live calls and has the sandbox answer them. */
-async function startConnector(sandboxPort) {
-    const connector = createServer((req, res) => {
-        const onward = request(urlAt(sandboxPort) + req.url, {
-            method: req.method,
-            headers: { ...req.headers, 'rails-mode': 'sandbox' },
-        });
-        onward
-            .on('response', (reply) => reply.pipe(res.writeHead(reply.statusCode, reply.headers)))
-            .on('error', () => res.destroy());
-        req.pipe(onward);
-    });
-    await once(connector.listen(0, '127.0.0.1').unref(), 'listening');
-    return urlAt(connector.address().port);
-}
 
 describe('live mode', { skip: !SERVER && 'needs PostgreSQL: npm run test:postgres' }, () => {
     let env, live, processes, first, second, user;
@@ -34,13 +15,7 @@ describe('live mode', { skip: !SERVER && 'needs PostgreSQL: npm run test:postgre
     before(async () => {
         env = await sandboxEnv(SERVER);
         const rails = await startProcess(CLI, ['rails'], env);
-        live = {
-            ...env,
-            ...sandboxSecrets(env.DATA_DIR),
-            MODE: 'live',
-            PUBLIC_URL: 'https://wallet.example.com',
-            RAILS_URL: await startConnector(env.SANDBOX_PORT),
-        };
+        live = await liveEnv(env);
         const otherPort = String(await freePort());
         // All four meet an empty database at once.
         const roles = [
@@ -108,16 +83,7 @@ describe('live mode', { skip: !SERVER && 'needs PostgreSQL: npm run test:postgre
     });
 
     test('a current backup passes reconcile, and an old one names the payout that it lacks', async () => {
-        const restored = { ...live, DATABASE_URL: await createDatabase(SERVER) };
-        const input = execFileSync(postgresProgram('pg_dump'), [
-            '--format=custom',
-            live.DATABASE_URL,
-        ]);
-        execFileSync(
-            postgresProgram('pg_restore'),
-            ['--exit-on-error', '--dbname', restored.DATABASE_URL],
-            { input },
-        );
+        const restored = { ...live, DATABASE_URL: await copyDatabase(live.DATABASE_URL) };
         assert.equal((await runCli(['admin', 'reconcile'], restored)).code, 0);
 
         const { reference } = await user.outcomeOf(await user.sell('10', PIN));

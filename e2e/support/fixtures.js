@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { test as base } from '@playwright/test';
 import { runTask } from '../../apps/api/src/admin/tasks.js';
-import { setFrozen } from '../../apps/api/src/features/console/actions.js';
+import { setFrozen } from '../../apps/api/src/features/console/users.js';
 import { startServer } from '../../apps/api/src/server.js';
 import { readSettings } from '../../apps/api/src/settings.js';
 import { seedDemo } from '../../cli/demo.js';
@@ -56,7 +56,8 @@ async function startStack() {
                     { 'idempotency-key': randomUUID() },
                 ),
             setFrozen: (frozen) =>
-                setFrozen(server.ctx, 'a colleague', user.id, {
+                setFrozen(server.ctx, 'a colleague', {
+                    id: user.id,
                     frozen,
                     reason: 'Reported stolen',
                 }),
