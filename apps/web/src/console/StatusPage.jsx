@@ -36,7 +36,7 @@ function Conditions({ conditions }) {
 function Switch({ name, isOff, verbs, of, code }) {
     return (
         <div className="flex flex-wrap items-center gap-2">
-            <p className="grow font-medium">
+            <p className="grow font-medium max-sm:w-full">
                 {name}: {isOff ? 'off' : 'on'}
             </p>
             {verbs.map((verb, place) => (

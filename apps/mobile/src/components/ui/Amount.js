@@ -12,13 +12,10 @@ export function useFittedText(text, variant, inset = USUAL_INSET) {
     const { width, fontScale } = useWindowDimensions();
     const figures = text.length - text.replace(/[^,. ]/g, '').length / 2;
     const fitting = Math.floor((width - inset) / (figures * FIGURE));
-    const isTooWide = type[variant].fontSize * Math.min(fontScale, MAX_FONT_SCALE) > fitting;
-    return isTooWide
-        ? {
-              allowFontScaling: false,
-              style: { fontSize: fitting, lineHeight: Math.ceil(fitting * 1.3) },
-          }
-        : {};
+    const usual = type[variant].fontSize;
+    if (usual * MAX_FONT_SCALE <= fitting) return {};
+    const fontSize = Math.min(usual * fontScale, fitting);
+    return { allowFontScaling: false, style: { fontSize, lineHeight: Math.ceil(fontSize * 1.3) } };
 }
 
 /** A sum of money. It shrinks sooner than wrap or be cut. */

@@ -34,6 +34,7 @@ export function Frame({ title, tab, action, footer, onBack, children }) {
                     role="heading"
                     variant={tab ? 'display' : 'title'}
                     numberOfLines={1}
+                    adjustsFontSizeToFit
                     maxFontSizeMultiplier={1.3}
                     style={styles.title}
                 >

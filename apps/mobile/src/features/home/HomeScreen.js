@@ -83,8 +83,8 @@ function Summary({ overview }) {
                     You can still receive money.
                 </Notice>
             )}
-            {!isHidden && <Landed overview={overview} />}
             <Balances overview={overview} isHidden={isHidden} />
+            {!isHidden && <Landed overview={overview} />}
             <QuickActions />
             {waitingRequests > 0 && (
                 <RowGroup>

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { keys } from '../../api/keys';
 import { useGet } from '../../api/queries';
-import { Avatar, Inline, Text, Touchable } from '../../components/ui';
+import { Avatar, Inline, Labelled, Text, Touchable } from '../../components/ui';
 import { space } from '../../theme';
 
 /** Those who were paid lately, to pay again in one tap. `nameOf(payee)` gives its two lines. */
@@ -9,34 +9,36 @@ export function Payees({ which, first = [], nameOf, onChoose }) {
     const payees = [...first, ...(useGet(keys.payees, '/payees').data?.payees.filter(which) ?? [])];
     if (payees.length === 0) return null;
     return (
-        <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            style={styles.scroller}
-        >
-            <Inline role="toolbar" aria-label="Recent" style={styles.payees}>
-                {payees.map((payee, place) => {
-                    const [name, detail] = nameOf(payee);
-                    return (
-                        <Touchable
-                            key={place}
-                            aria-label={`${name}, ${detail}`}
-                            style={styles.payee}
-                            onPress={() => onChoose(payee)}
-                        >
-                            <Avatar name={name} />
-                            <Text variant="tiny" numberOfLines={1}>
-                                {name}
-                            </Text>
-                            <Text variant="tiny" tone="quiet" numberOfLines={1}>
-                                {detail}
-                            </Text>
-                        </Touchable>
-                    );
-                })}
-            </Inline>
-        </ScrollView>
+        <Labelled label="Recent">
+            <ScrollView
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                keyboardShouldPersistTaps="handled"
+                style={styles.scroller}
+            >
+                <Inline role="toolbar" aria-label="Recent" style={styles.payees}>
+                    {payees.map((payee, place) => {
+                        const [name, detail] = nameOf(payee);
+                        return (
+                            <Touchable
+                                key={place}
+                                aria-label={`${name}, ${detail}`}
+                                style={styles.payee}
+                                onPress={() => onChoose(payee)}
+                            >
+                                <Avatar name={name} />
+                                <Text variant="tiny" numberOfLines={1}>
+                                    {name}
+                                </Text>
+                                <Text variant="tiny" tone="quiet" numberOfLines={1}>
+                                    {detail}
+                                </Text>
+                            </Touchable>
+                        );
+                    })}
+                </Inline>
+            </ScrollView>
+        </Labelled>
     );
 }
 
