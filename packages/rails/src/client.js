@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { MINUTE, SECOND } from '@crypto-naira/service/time';
 import { Refusal } from '@crypto-naira/shared/refusal';
 import { Agent, request } from 'undici';
@@ -50,9 +51,9 @@ export function createRails({ urls, token, mode }) {
 
     async function send(url, route, { params, query, body = {} } = {}) {
         const path = pathOf(route, (name) => encodeURIComponent(params[name]));
-        // AbortSignal.timeout would keep each finished call in memory for its whole 10 seconds.
-        const giveUp = new AbortController();
-        const timer = setTimeout(() => giveUp.abort(new Error('timed out')), RAILS_TIMEOUT_MS);
+        // undici takes an emitter as its signal, which costs far less than an AbortSignal.
+        const giveUp = new EventEmitter();
+        const timer = setTimeout(() => giveUp.emit('abort'), RAILS_TIMEOUT_MS);
         try {
             const reply = await request(url + path, {
                 method: route.method,

@@ -6,6 +6,8 @@ import { USER_WAIT_MS, userIsBusy } from './userLocks.js';
 
 const BATCH_SIZE = 200;
 const BATCHES_AT_ONCE = 4;
+/** While a batch is on its way, the next of its sort waits for it unless this many have gathered. */
+const WORTH_ANOTHER = 16;
 const HELD_RETRY_MS = 20;
 
 const LOCK_NOT_AVAILABLE = '55P03';
@@ -15,7 +17,7 @@ const REFUSED = /^(22|23|40P01|55P03|P0)/;
 export function createBatches({ database: { pool, signals }, now }) {
     const busyIds = new Set();
     let waiting = [];
-    let running = 0;
+    const running = new Set();
     let isDue = false;
 
     function schedule() {
@@ -23,19 +25,27 @@ export function createBatches({ database: { pool, signals }, now }) {
         isDue = true;
         setImmediate(() => {
             isDue = false;
-            for (let batch; running < BATCHES_AT_ONCE && (batch = takeBatch()).length > 0;)
-                run(batch);
+            for (const reading of new Set(waiting.map((attempt) => attempt.reading)))
+                for (let batch; hasRoomFor(reading) && (batch = takeBatch(reading)).length > 0;)
+                    run(batch);
         });
     }
 
-    function takeBatch() {
+    function hasRoomFor(reading) {
+        const isOfSort = (attempt) => attempt.reading === reading;
+        if (running.size === BATCHES_AT_ONCE) return false;
+        return (
+            ![...running].some(([first]) => isOfSort(first)) ||
+            waiting.filter(isOfSort).length >= WORTH_ANOTHER
+        );
+    }
+
+    function takeBatch(reading) {
         const batch = [];
         const fits = (attempt) =>
-            batch.length === 0 ||
-            (batch.length < BATCH_SIZE &&
-                attempt.reading === batch[0].reading &&
-                !attempt.goesAlone &&
-                !batch[0].goesAlone);
+            attempt.reading === reading &&
+            (batch.length === 0 ||
+                (batch.length < BATCH_SIZE && !attempt.goesAlone && !batch[0].goesAlone));
         const time = performance.now();
         waiting = waiting.filter((attempt) => {
             if (attempt.deadline < time) attempt.reject(userIsBusy());
@@ -70,9 +80,9 @@ export function createBatches({ database: { pool, signals }, now }) {
     }
 
     async function run(batch) {
-        running++;
+        running.add(batch);
         const decisions = await decisionsOf(batch);
-        running--;
+        running.delete(batch);
         for (const [place, attempt] of batch.entries()) {
             const { result, error, heldId, goesAlone } = decisions[place];
             for (const id of attempt.userIds) busyIds.delete(id);
@@ -92,14 +102,10 @@ export function createBatches({ database: { pool, signals }, now }) {
      *   input     (now) => the fields that its reads are given
      *   decide    (state, now) => `{changes, result}`. It may be called again, and only the last counts.
      */
-    return (attempt) =>
+    return ({ userIds, reading, input, decide }) =>
         new Promise((resolve, reject) => {
-            waiting.push({
-                ...attempt,
-                resolve,
-                reject,
-                deadline: performance.now() + USER_WAIT_MS,
-            });
+            const deadline = performance.now() + USER_WAIT_MS;
+            waiting.push({ userIds, reading, input, decide, resolve, reject, deadline });
             schedule();
         });
 }

@@ -1,7 +1,11 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@crypto-naira/service/time';
 import { createLanes } from '../money/lanes.js';
 import { applyAnswer, hearFromRails } from '../money/settle.js';
 import { SETTLEMENT_DUE, claimDue } from '../money/settlementQueue.js';
+
+/** Under load, jobs are left this long to gather, since one claim costs the same for many. */
+const GATHER_MS = 25;
 
 /** Gives `startDue()`, which claims what each lane has room for, and gives those checks' promises. */
 export function createSettler(ctx, onRoom = () => {}) {
@@ -26,13 +30,15 @@ export function startSettling(ctx, ready) {
 
     const loop = ctx.loops.start('settling', { everyMs: SECOND / 2 }, async () => {
         if (!isReady) return;
-        for (const check of await startDue()) {
+        const checks = await startDue();
+        for (const check of checks) {
             const running = check
                 // The job's lease runs out, and it is claimed again.
                 .catch((err) => ctx.log.error({ err }, 'a check failed'))
                 .finally(() => inFlight.delete(running));
             inFlight.add(running);
         }
+        if (checks.length > 1) await sleep(GATHER_MS);
     });
     ctx.signals.on(SETTLEMENT_DUE, loop.wake);
     ready.then(() => {

@@ -106,24 +106,24 @@ export async function submit(
         if (!state.signIn) throw signedOut();
         if (state.original) return { result: { original: state.original } };
         const checked = checkPin(state.user, pin, ctx.settings.pinPepper, now);
-        const create = (fields) => newTransaction(now, { ...own, ...fields });
+        const create = (fields) => newTransaction(now, fields, own);
         const { changes, ...result } = checked.refusal
             ? { refusal: checked.refusal }
-            : planPayment(ctx, kind, { ...state, input, facts, now, create });
+            : planPayment(ctx, kind, Object.assign(state, { input, facts, now, create }));
         return { changes: [checked.changes, changes], result };
     }
 
     const { original, refusal, transaction } = await ctx.inBatch({
         userIds: facts.otherUser ? [userId, facts.otherUser.id] : [userId],
         reading: readingOf(ctx.db, kind),
-        input: (now) => ({
-            ...input,
-            userId,
-            signInId,
-            key,
-            otherUserId: facts.otherUser?.id,
-            dayStart: lagosDayStart(now),
-        }),
+        input: (now) =>
+            Object.assign({}, input, {
+                userId,
+                signInId,
+                key,
+                otherUserId: facts.otherUser?.id,
+                dayStart: lagosDayStart(now).toISOString(),
+            }),
         decide,
     });
     if (refusal) throw (await kind.explain?.(ctx, userId, refusal)) ?? refusal;

@@ -15,10 +15,10 @@ function newReference() {
 }
 
 /** A transaction's row, ready for addTransaction. Every timeline starts at pending. */
-export function newTransaction(now, fields) {
+export function newTransaction(now, fields, defaults) {
     const at = now.toISOString();
     const statuses = fields.status === 'pending' ? ['pending'] : ['pending', fields.status];
-    return {
+    const blank = {
         id: randomUUID(),
         reference: newReference(),
         feeKobo: 0,
@@ -26,8 +26,8 @@ export function newTransaction(now, fields) {
         timeline: statuses.map((status) => ({ status, at })),
         createdAt: at,
         updatedAt: at,
-        ...fields,
     };
+    return Object.assign(blank, defaults, fields);
 }
 
 export const addTransaction = defineWrite({

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 const WINDOW_MS = 30 * MINUTE;
 const SAMPLE_SIZE = 20;
+const MOST_LOOKED_AT = 1000;
 const MIN_OUTCOMES = 5;
 const SLOW_MS = 30 * SECOND;
 const WARNING_SHARE = 0.3;
@@ -15,16 +16,21 @@ function outcomeOf({ status, timeline, createdAt, sentAt }, now) {
 
 /** `{bankCode, outcome}` for our latest payouts to each of those banks. */
 export async function recentOutcomes(db, bankCodes, now) {
-    const latest = db
+    const newest = db
         .selectFrom('transactions')
-        .select(['bankCode', 'status', 'timeline', 'createdAt', 'sentAt'])
+        .selectAll()
         .where(sql`bank_code = banks.code collate "C"`)
         .where('createdAt', '>', plus(now, -WINDOW_MS))
+        .orderBy('createdAt', 'desc')
+        .limit(MOST_LOOKED_AT);
+    const latest = db
+        .selectFrom(newest.as('newest'))
+        .select(['bankCode', 'status', 'timeline', 'createdAt', 'sentAt'])
         // A payout that has only just left says nothing yet.
         .where((is) => is('status', '<>', 'pending').or('createdAt', '<', plus(now, -SLOW_MS)))
         // Nor does one that we held, or lacked the money for.
         .where(sql`details->'isOurFault' is null`)
-        .where(sql`not exists (select from settlements where transaction_id = id and unsent)`)
+        .where(sql`(select unsent from settlements where transaction_id = id) is not true`)
         .orderBy('createdAt', 'desc')
         .limit(SAMPLE_SIZE);
     const { rows } = await sql`
