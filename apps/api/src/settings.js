@@ -18,9 +18,6 @@ import { z } from 'zod';
 
 const strongSecret = z.string(REQUIRED).min(32, 'must have at least 32 characters');
 
-/** A proxy of ours has a private address, and a caller on the internet cannot. */
-const PRIVATE_NETWORKS = 'loopback, linklocal, uniquelocal';
-
 const urlSettingOf = (part) => `RAILS_${part.toUpperCase()}_URL`;
 
 const contactList = z
@@ -75,6 +72,7 @@ function addSandboxDefaults(values) {
     if (!values.DATABASE_URL && values.ROLE !== 'all') {
         throw new SetupError('ROLE must be all without DATABASE_URL.');
     }
+    values.TRUST_PROXY ??= 0;
     values.SANDBOX_PORT ??= values.PORT + 1;
     values.RAILS_URL ??= localUrl(values.SANDBOX_HOST, values.SANDBOX_PORT);
     values.PUBLIC_URL ??= localUrl(values.HOST, values.PORT);
@@ -89,7 +87,6 @@ export function readSettings(env) {
         sandbox,
     });
     if (values.MODE === 'sandbox') addSandboxDefaults(values);
-    values.TRUST_PROXY ??= values.MODE === 'live' ? PRIVATE_NETWORKS : 0;
     values.SUPPORT_CONTACT ??= `support@${new URL(values.PUBLIC_URL).hostname}`;
     const urls = PARTS.map((part) => [part, values[urlSettingOf(part)] ?? values.RAILS_URL]);
     return { ...inCamelCase(values), railsUrls: Object.fromEntries(urls) };

@@ -126,7 +126,7 @@ test("a CSV keeps users' text as text, and a period over the limit is refused", 
         ok(await user.pay({ ...BANK, nairaKobo: 5050, note }));
     const { text, headers } = await user.call('get', '/statement.csv');
     const rows = text.trimEnd().split('\r\n');
-    assert.match(headers['content-disposition'], /attachment; filename=statement-2027-03-01-to-/);
+    assert.match(headers['content-disposition'], /attachment; filename="statement-2027-03-01-to-/);
     assert.match(rows[0], /^\ufeffDate \(Lagos\),Reference,/);
     assert.deepEqual(
         rows.slice(2).map((row) => row.match(/5566",(.*),50\.50,,,50\.50,,,$/s)[1]),

@@ -34,14 +34,14 @@ function securityHeaders({ mode }) {
     });
 }
 
+/**
+ * A listener for Node's server. JSON routes run on Express's router alone, since its app would give
+ * each request another prototype, which slows all that touches it and doubles a held poll's memory.
+ */
 export function createApp(ctx, metrics) {
     const { settings, log } = ctx;
     const countRequest = createRateLimit(ctx);
-    const app = express()
-        .set('trust proxy', settings.trustProxy)
-        .disable('etag')
-        .disable('x-powered-by');
-
+    const app = express.Router();
     const mount = (base, routes, guard) => mountRoutes(app, ctx, { base, routes, ...guard });
 
     app.use(logRequests(log, metrics));
@@ -61,5 +61,5 @@ export function createApp(ctx, metrics) {
     app.use(['/api', '/console/api', '/pay/api'], noSuchRoute);
     app.use(pages(settings), noSuchRoute);
     app.use(replyWithError(log));
-    return app;
+    return (req, res) => app(req, res, () => res.destroy());
 }

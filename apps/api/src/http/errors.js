@@ -1,4 +1,5 @@
 import { Refusal } from '@crypto-naira/shared/refusal';
+import { sendJson } from './sendJson.js';
 
 /** The HTTP status of each error code. */
 export const STATUS_OF = {
@@ -71,7 +72,8 @@ export function replyWithError(log) {
         const { code, message, details } = asRefusal(error);
         if (details.outcomeUnknown) log.error({ err: error }, 'a request failed');
         else if (error.cause) log.warn({ err: error.cause }, 'no clear answer from the rails');
-        if (details.retryAfterSeconds) res.set('Retry-After', String(details.retryAfterSeconds));
-        res.status(STATUS_OF[code]).json({ code, message, ...details });
+        if (details.retryAfterSeconds)
+            res.setHeader('Retry-After', String(details.retryAfterSeconds));
+        sendJson(res, { code, message, ...details }, STATUS_OF[code]);
     };
 }

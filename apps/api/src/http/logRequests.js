@@ -3,7 +3,7 @@ export function logRequests(log, metrics) {
     return (req, res, next) => {
         const started = performance.now();
         res.on('finish', () => {
-            if (res.locals.isUnremarkable) return;
+            if (res.isUnremarkable) return;
             const ms = Math.round(performance.now() - started);
             const { method, route, auth } = req;
             const line = {

@@ -1,8 +1,10 @@
+import { parse } from 'node:querystring';
 import { promisify } from 'node:util';
 import { notFound, parseInput } from '@crypto-naira/shared/refusal';
 import express from 'express';
 import { z } from 'zod';
 import { addressOf } from './rateLimit.js';
+import { sendJson } from './sendJson.js';
 
 /*
  * A route is data, so that one declaration serves Express and the OpenAPI document:
@@ -20,7 +22,8 @@ const UUID = z.string().uuid();
 const readJson = express.json({ limit: '64kb' });
 
 /** `?type=&status=` asks for no filter. */
-function withoutBlanks(query) {
+function queryOf({ url }) {
+    const query = parse(url.replace(/^[^?]*\??/, ''));
     return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 }
 
@@ -55,18 +58,13 @@ export function mountRoutes(app, ctx, { base, routes, ...guard }) {
                 auth: req.auth,
                 params: req.params,
                 headers: route.headers && parseInput(route.headers, req.headers),
-                query: route.query && parseInput(route.query, withoutBlanks(req.query)),
+                query: route.query && parseInput(route.query, queryOf(req)),
                 body: route.body && parseInput(route.body, req.body),
-                address: () => addressOf(req),
+                address: () => addressOf(ctx, req),
                 req,
                 res,
             });
-            if (res.headersSent) return;
-            if (reply === undefined) res.status(204).end();
-            else
-                res.setHeader('Content-Type', 'application/json; charset=utf-8').end(
-                    JSON.stringify(reply),
-                );
+            if (!res.headersSent) sendJson(res, reply);
         });
     }
 }

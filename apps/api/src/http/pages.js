@@ -22,14 +22,14 @@ export function serveBuild(folder) {
 
 /** The console, the pay page and, in the sandbox only, the web build of the phone app. */
 export function pages({ mode }) {
-    const router = express.Router();
-    router.use('/web', serveBuild(WEB_BUILD));
-    router.get(['/console{/*rest}', '/pay{/*rest}'], (_req, res) => {
+    const app = express().disable('x-powered-by');
+    app.use('/web', serveBuild(WEB_BUILD));
+    app.get(['/console{/*rest}', '/pay{/*rest}'], (_req, res) => {
         res.set('X-Robots-Tag', 'noindex').sendFile('index.html', { root: WEB_BUILD }, (error) => {
             if (error && !res.headersSent)
                 res.status(503).type('text').send('Run npm run build first.');
         });
     });
-    if (mode === 'sandbox') router.use(serveBuild(APP_BUILD));
-    return router;
+    if (mode === 'sandbox') app.use(serveBuild(APP_BUILD));
+    return app;
 }

@@ -1,5 +1,6 @@
 import { MINUTE, SECOND } from '@crypto-naira/service/time';
 import ipaddr from 'ipaddr.js';
+import proxyAddress from 'proxy-addr';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { sharedLimiter, tooMany } from '../db/throttles.js';
 
@@ -8,8 +9,12 @@ const CROWD = 100;
 /** A process tells the others of a caller only once for each such share of the limit. */
 const SHARES = 10;
 
+/** A proxy of ours has a private address, and a caller on the internet cannot. */
+const isPrivate = proxyAddress.compile(['loopback', 'linklocal', 'uniquelocal']);
+
 /** The caller's address. An IPv6 caller holds a whole block, which counts as one. */
-export function addressOf({ ip }) {
+export function addressOf({ settings: { trustProxy } }, req) {
+    const ip = proxyAddress(req, trustProxy >= 0 ? (_address, hop) => hop < trustProxy : isPrivate);
     if (!ipaddr.isValid(ip)) return '';
     const address = ipaddr.process(ip);
     return String(
@@ -45,7 +50,7 @@ export function createRateLimit(ctx) {
         return known
             ? one(known)
             : route.isRoutine
-              ? crowd(`routine ${addressOf(req)}`)
-              : one(addressOf(req));
+              ? crowd(`routine ${addressOf(ctx, req)}`)
+              : one(addressOf(ctx, req));
     };
 }

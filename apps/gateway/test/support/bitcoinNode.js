@@ -55,14 +55,19 @@ export function makeTransaction({ version = 2, inputs = [{}], outputs }) {
 }
 
 /** A block without proof of work, as `{hash, raw}`. */
-export function makeBlock(transactions) {
+export function makeBlock(transactions, parentHash = '0'.repeat(64)) {
     let level = transactions.map(({ txid }) => Buffer.from(txid, 'hex').reverse());
     while (level.length > 1) {
         level = level.flatMap((left, place, all) =>
             place % 2 ? [] : hashTwice(Buffer.concat([left, all[place + 1] ?? left])),
         );
     }
-    const header = Buffer.concat([Buffer.alloc(36), level[0], Buffer.alloc(12)]);
+    const header = Buffer.concat([
+        Buffer.alloc(4),
+        Buffer.from(parentHash, 'hex').reverse(),
+        level[0],
+        Buffer.alloc(12),
+    ]);
     const start = Buffer.concat([header, CompactSize.encode(BigInt(transactions.length))]);
     return {
         hash: idOf(header),

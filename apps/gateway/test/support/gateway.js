@@ -31,6 +31,7 @@ export async function prepareGateway({ config, env: more }) {
         async start() {
             running = await startProcess(CLI, ['gateway'], env);
         },
+        pid: () => running.pid,
         /** Gives the exit code. */
         stop: async (signal) => running?.stop(signal),
         /** Runs `crypto-naira gateway …` to its end, and gives `{code, output}`. */

@@ -58,7 +58,7 @@ export async function pollNotifications(ctx, { userId, signInId }, { waitMs, ...
     if (!state.signIn) throw signedOut();
     // An app that has hung up fetches nothing, so its user still gets the SMS.
     const isEmpty = !hasNews(state) || res.closed;
-    res.locals.isUnremarkable = isEmpty;
+    res.isUnremarkable = isEmpty;
     const list = isEmpty
         ? { notifications: [], nextPage: null }
         : await listNotifications(ctx.db, userId, asked);

@@ -1,8 +1,8 @@
 import { findRow } from '@crypto-naira/service/db/findRow';
 import { digest, isSameSecret, randomToken } from '@crypto-naira/service/secrets';
-import { HOUR, plus } from '@crypto-naira/service/time';
+import { HOUR, SECOND, plus } from '@crypto-naira/service/time';
 import { Refusal, signedOut } from '@crypto-naira/shared/refusal';
-import { parse } from 'cookie';
+import { parse, serialize } from 'cookie';
 import { audited } from '../../db/auditLog.js';
 import { provePassword, strangerThrottles } from '../auth/passwords.js';
 import { proveAuthenticator } from './authenticator.js';
@@ -11,8 +11,14 @@ import { requireRole } from './roles.js';
 const COOKIE = 'agent_session';
 const SHIFT_MS = 12 * HOUR;
 
-function cookieOptions({ mode }) {
-    return { httpOnly: true, sameSite: 'strict', secure: mode === 'live', path: '/console' };
+function setCookie({ settings }, res, token, lifeMs) {
+    const options = {
+        httpOnly: true,
+        sameSite: 'strict',
+        secure: settings.mode === 'live',
+        path: '/console',
+    };
+    res.setHeader('Set-Cookie', serialize(COOKIE, token, { ...options, maxAge: lifeMs / SECOND }));
 }
 
 export async function signInAgent(ctx, { email, password, code }, address, res) {
@@ -40,12 +46,12 @@ export async function signInAgent(ctx, { email, password, code }, address, res) 
     const detail =
         gaveCode && agent.authenticatorStep === null ? 'Enrolled an authenticator' : undefined;
     await audited(ctx, email, () => ({ action: 'signed in', detail }));
-    res.cookie(COOKIE, token, { ...cookieOptions(ctx.settings), maxAge: SHIFT_MS });
+    setCookie(ctx, res, token, SHIFT_MS);
 }
 
 export async function signOutAgent(ctx, { tokenHash }, res) {
     await ctx.db.deleteFrom('agentSessions').where('tokenHash', '=', tokenHash).execute();
-    res.clearCookie(COOKIE, cookieOptions(ctx.settings));
+    setCookie(ctx, res, '', 0);
 }
 
 export function identifyAgent(ctx, req) {
@@ -62,7 +68,10 @@ export function identifyAgent(ctx, req) {
 /** A request that changes anything must also carry the session's CSRF token. */
 export function requireAgent(req, role) {
     if (!req.auth) throw signedOut();
-    if (req.method !== 'GET' && !isSameSecret(req.get('x-csrf-token') ?? '', req.auth.csrfToken)) {
+    if (
+        req.method !== 'GET' &&
+        !isSameSecret(req.headers['x-csrf-token'] ?? '', req.auth.csrfToken)
+    ) {
         throw new Refusal('FORBIDDEN', 'This page is out of date. Reload it and try again.');
     }
     requireRole(req.auth, role);

@@ -19,7 +19,9 @@ export async function sendCsv(res, name, columns, rows) {
         record_delimiter: 'windows',
         quoted_match: /[\r\n;]/,
     });
-    await pipeline(cells, csv, res.attachment(`${name}.csv`)).catch((error) => {
+    res.setHeader('Content-Type', 'text/csv; charset=utf-8');
+    res.setHeader('Content-Disposition', `attachment; filename="${name}.csv"`);
+    await pipeline(cells, csv, res).catch((error) => {
         if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
     });
 }

@@ -48,5 +48,5 @@ export async function cleanImage(bytes) {
 export async function sendImage(db, res, where, table = 'images') {
     const image = await findRow(db, table, where);
     const { jpeg } = found(image, 'image');
-    res.type('jpeg').send(jpeg);
+    res.setHeader('Content-Type', 'image/jpeg').end(jpeg);
 }

@@ -38,7 +38,7 @@ function takeSlot({ auth: { userId } }, res) {
 
 /** Middleware: reads a JSON or multipart body into `req.body`, and its `image` into `req.file`. */
 export function readUpload(req, res, next) {
-    if (!req.is('multipart')) return readJson(req, res, next);
+    if (!/^multipart\//i.test(req.headers['content-type'])) return readJson(req, res, next);
     if (!takeSlot(req, res))
         return next(
             tooMany('Too many pictures are being sent at once. Try again in a moment.', {
