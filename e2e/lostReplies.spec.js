@@ -8,7 +8,7 @@ test('a lost reply shows "Checking…", and a restart finds the one sale', async
 }) => {
     const user = await stack.newUser({ USDT: '100' });
     await phone.signIn(user);
-    await page.route('**/api/sell', (route) => route.fetch().then(() => route.abort()));
+    await page.route('**/api/sell?*', (route) => route.fetch().then(() => route.abort()));
     await page.route('**/*idempotencyKey*', (route) => route.abort());
     await phone.startSale('10');
     await phone.enterPin();
@@ -29,11 +29,11 @@ test('a sale that never arrives is never sent by itself, and its retry uses the 
     page.on(
         'request',
         (request) =>
-            request.url().endsWith('/sell') && keys.push(request.headers()['idempotency-key']),
+            request.url().includes('/sell?') && keys.push(request.headers()['idempotency-key']),
     );
     await phone.signIn(user);
     await phone.startSale('10');
-    await page.route('**/api/sell', (route) => route.abort(), { times: 1 });
+    await page.route('**/api/sell?*', (route) => route.abort(), { times: 1 });
     await phone.enterPin();
     await phone.sees('Checking…');
     await phone.sees('has not reached us so far');
@@ -52,12 +52,12 @@ test('one attempt never arrives and the next is paid with its reply lost: "We di
 }) => {
     const user = await stack.newUser({ USDT: '100' });
     await phone.signIn(user);
-    await page.route('**/api/sell', (route) => route.abort(), { times: 1 });
+    await page.route('**/api/sell?*', (route) => route.abort(), { times: 1 });
     await phone.startSale('10');
     await phone.enterPin();
     await phone.sees('has not reached us so far');
     await phone.tap('Confirm again');
-    await phone.loseReply('/sell');
+    await phone.loseReply('/sell?*');
     const release = await phone.hold('/transactions?idempotencyKey*');
     await phone.enterPin();
     await phone.sees('We did not hear back');

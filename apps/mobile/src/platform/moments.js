@@ -1,7 +1,6 @@
 import { formatLagosDateTime } from '@crypto-naira/shared/lagosTime';
-import { getCalendars } from 'expo-localization';
 
-const ZONE_NOTE = getCalendars()[0]?.timeZone === 'Africa/Lagos' ? '' : ' WAT';
+const ZONE_NOTE = new Date().getTimezoneOffset() === -60 ? '' : ' WAT';
 
 /** A moment in Lagos time. A phone in another zone is told which zone that is. */
 export function formatMoment(time) {

@@ -1,8 +1,8 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Platform } from 'react-native';
+import Inter_400Regular from '../../assets/fonts/Inter_400Regular.ttf';
+import Inter_500Medium from '../../assets/fonts/Inter_500Medium.ttf';
+import Inter_600SemiBold from '../../assets/fonts/Inter_600SemiBold.ttf';
+import Inter_700Bold from '../../assets/fonts/Inter_700Bold.ttf';
 
 export const FONT_FILES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
 

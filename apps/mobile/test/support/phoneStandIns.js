@@ -31,7 +31,6 @@ jest.mock('expo-image-picker', () => ({
 }));
 
 jest.mock('expo-localization', () => ({
-    getCalendars: () => [{ timeZone: 'Africa/Lagos' }],
     getLocales: jest.fn(() => [{ decimalSeparator: '.' }]),
 }));
 

@@ -3,6 +3,9 @@ import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand';
 import { api } from '../../api/client';
 
+/** A bank that answers at once then needs no second call, and no screen in between. */
+const WAIT_SECONDS = 0.1;
+
 /*
  * A user has at most one idempotency key in play. It is saved before a payment is sent, and goes
  * only when a transaction has been seen or every attempt has been refused. While an attempt is in
@@ -49,6 +52,7 @@ export function createIntentKeeper(userId) {
         try {
             const transaction = await api.post(path, body, {
                 headers: { 'Idempotency-Key': intent.key },
+                params: { wait: WAIT_SECONDS },
             });
             await settleOn(null);
             return { transaction };
