@@ -21,7 +21,7 @@ function programFolder() {
     return dirname(initdb);
 }
 
-export const postgresProgram = (name) => join(programFolder(), name);
+const postgresProgram = (name) => join(programFolder(), name);
 
 /** PostgreSQL refuses to run as root. */
 async function serverUser() {

@@ -9,7 +9,7 @@ import { compileContracts } from './compile.js';
 
 const compiled = await compileContracts();
 
-export function contractAt(anvil, name, address) {
+function contractAt(anvil, name, address) {
     const { abi } = compiled[name];
     const callOf = (method, args) => ({
         to: address,

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { HOUR, MINUTE, SECOND } from '@crypto-naira/service/time';
 import { assertRefused, ok, useStack } from './support/stack.js';
-import { newUser } from './support/users.js';
+import { PIN, newUser } from './support/users.js';
 
 const stack = useStack();
 const codesOf = (replies) => replies.map((reply) => reply.body.code ?? 'OK').sort();
@@ -227,4 +227,13 @@ describe('selling', () => {
         ok(await user.sell('10'));
         assert.equal((await user.get('/bank-accounts')).bankAccounts[0].id, user.bankAccount.id);
     });
+});
+
+test('with `wait`, a sale that the bank pays at once is answered as completed', async (t) => {
+    const user = await newUser(stack, { USDT: '100' });
+    const { id: quoteId } = await user.quote({ cryptoAmount: '40' });
+    const body = { quoteId, bankAccountId: user.bankAccount.id, pin: PIN };
+    stack.startWorker(t);
+    const sale = ok(await user.call('post', '/sell?wait=10', body, { 'idempotency-key': quoteId }));
+    assert.deepEqual([sale.status, await user.balance()], ['completed', '60']);
 });

@@ -4,6 +4,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '@crypto-naira/service/time';
 import { sql } from 'kysely';
 import { upkeepUpdate } from '../src/db/upkeep.js';
 import { reconcileIfDue } from '../src/features/books/daily.js';
+import { reconcile } from '../src/features/books/reconcile.js';
 import { sendAlerts } from '../src/features/status/alerts.js';
 import { ENDS_AFTER_MS, listConditions, watchForTrouble } from '../src/features/status/troubles.js';
 import { saleUnder } from './support/sales.js';
@@ -153,4 +154,15 @@ test("the app's crashes are counted by place, and a flood of them is refused", a
         crashes.map(({ name, count }) => [name, count]),
         [['TypeError', 20]],
     );
+});
+
+test('a credit that the sweep booked late is no difference in a period that began after it came', async () => {
+    const user = await newUser(stack);
+    const { virtualAccountNumber: accountNumber } = await user.get('/naira-account');
+    stack.world.conditions.set({ lostEventsPercent: 100 });
+    stack.world.virtualBank.transfer({ accountNumber, amountKobo: 700, senderName: 'A SENDER' });
+    await stack.workAfter(30 * SECOND);
+    await stack.sweep();
+    assert.equal(await user.naira(), 700);
+    assert.deepEqual(await reconcile(stack.ctx, { since: stack.now(), secondLookMs: 0 }), []);
 });

@@ -1,7 +1,7 @@
 import supertest from 'supertest';
 import { ok } from './stack.js';
 
-export const STAFF_PASSWORD = 'an agent password';
+const STAFF_PASSWORD = 'an agent password';
 
 let count = 0;
 

@@ -3,7 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 
-export const MAIL_PASSWORD = 'p@ss/word:1';
+const MAIL_PASSWORD = 'p@ss/word:1';
 export const MAIL_FROM = 'Crypto Naira <no-reply@wallet.example>';
 
 /** A mail server on loopback. It refuses the recipients in `refused`, and keeps the rest in `inbox`. */

@@ -1,4 +1,4 @@
-import { toNairaText } from '@crypto-naira/shared/amounts';
+import { toKobo, toNairaText } from '@crypto-naira/shared/amounts';
 import { grouped } from '@crypto-naira/shared/format';
 import { useQuery } from '@tanstack/react-query';
 import { QRCodeSVG } from 'qrcode.react';
@@ -50,12 +50,19 @@ function Address({ shareCode, pair: { assetCode, network, name }, amount }) {
     );
 }
 
-/** No network is chosen for the payer, since coins sent on the wrong one may be lost. */
-export function CoinTransfer({ shareCode, pairs, usdCents, receivedUsdCents }) {
+/** Asks only for what is not already on its way. No network is chosen for the payer, since coins sent on the wrong one may be lost. */
+export function CoinTransfer({ shareCode, pairs, usdCents, receivedUsdCents, deposits }) {
     const [{ assetCode = pairs[0]?.assetCode, network }, choose] = useState({});
     if (pairs.length === 0)
         return <Problem error={{ message: 'We cannot take coins just now. Try again later.' }} />;
     const coins = [...new Set(pairs.map((pair) => pair.assetCode))];
+    const leftCents = deposits
+        .filter((deposit) => deposit.status === 'pending' && coins.includes(deposit.assetCode))
+        .reduce(
+            (left, { cryptoAmount }) => left - toKobo(cryptoAmount),
+            usdCents - receivedUsdCents,
+        );
+    if (leftCents <= 0) return null;
     const offered = pairs.filter((pair) => pair.assetCode === assetCode);
     const pair = offered.find((each) => each.network === network);
     return (
@@ -74,13 +81,7 @@ export function CoinTransfer({ shareCode, pairs, usdCents, receivedUsdCents }) {
                 value={network}
                 onChange={(chosen) => choose({ assetCode, network: chosen })}
             />
-            {pair && (
-                <Address
-                    shareCode={shareCode}
-                    pair={pair}
-                    amount={toNairaText(usdCents - receivedUsdCents)}
-                />
-            )}
+            {pair && <Address shareCode={shareCode} pair={pair} amount={toNairaText(leftCents)} />}
         </section>
     );
 }

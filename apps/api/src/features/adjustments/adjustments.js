@@ -7,7 +7,8 @@ import { transact } from '../../db/transact.js';
 import { askForReconcile } from '../books/daily.js';
 import { changed } from '../console/routeKinds.js';
 import { bookAdjustment } from './bookings.js';
-import { bookLostPayment, failPayout, takeBack } from './payments.js';
+import { bookLostPayment } from './lostPayments.js';
+import { failPayout, takeBack } from './payments.js';
 import { creditSetAside, removeSetAside, writeOffSetAside } from './suspense.js';
 import { otherMove, treasuryMove } from './transfers.js';
 

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { SECOND } from '@crypto-naira/service/time';
+import { DAY, SECOND, plus } from '@crypto-naira/service/time';
 import { Decimal } from '@crypto-naira/shared/amounts';
 import { formatCrypto, formatNaira } from '@crypto-naira/shared/format';
 import { sql } from 'kysely';
@@ -13,6 +13,7 @@ import { withOurRecords } from '../incoming/reports.js';
 import { describeEntry } from '../incoming/sweep.js';
 
 const LEDGER_PAGE = 5000;
+const LATE_MS = 8 * DAY;
 
 /** What adjustments have settled: `has(kind, reference)`, and `asSettled(row)`, the row as its money now stands. */
 async function readSettled(db) {
@@ -136,10 +137,12 @@ async function ledgerAgainstRails({ database: { patientDb: db }, kinds }, since,
 async function statementDifferences(ctx, since) {
     const seen = new Set();
     const settled = await readSettled(ctx.db);
-    return [
-        ...(await railsAgainstLedger(ctx, since, seen, settled)),
-        ...(await ledgerAgainstRails(ctx, since, seen, settled)),
-    ];
+    const differences = await railsAgainstLedger(ctx, since, seen, settled);
+    const lacking = () => ledgerAgainstRails(ctx, since, seen, settled);
+    // Money that we booked in the period may have reached the rails before it.
+    if (since > LATE_MS && (await lacking()).length > 0)
+        await railsAgainstLedger(ctx, plus(since, -LATE_MS), seen, settled);
+    return [...differences, ...(await lacking())];
 }
 
 /** Everything that differs, inside the ledger and between it and the rails, a sentence each. */

@@ -26,7 +26,7 @@ export async function lockArrival(trx, key) {
 }
 
 /** The `{currency, amount}` that was reported for a transaction or a set-aside row. */
-export function reportedFor(held) {
+function reportedFor(held) {
     if (held.key) return held;
     return held.assetCode
         ? { currency: held.assetCode, amount: held.details.reportedAmount ?? held.cryptoAmount }

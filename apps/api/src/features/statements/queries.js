@@ -26,34 +26,25 @@ export async function balancesOver(db, userId, { start, end }) {
     }));
 }
 
+/** The fields that a line takes from its transaction. */
+export const LINE_FIELDS = [
+    'reference',
+    'createdAt',
+    'type',
+    'title',
+    'direction',
+    'status',
+    'counterparty',
+    'note',
+    'nairaKobo',
+    'feeKobo',
+    'assetCode',
+];
+
 function lineOf(row) {
-    const {
-        reference,
-        createdAt,
-        type,
-        title,
-        direction,
-        status,
-        counterparty,
-        note,
-        nairaKobo,
-        feeKobo,
-        assetCode,
-    } = transactionView(row);
+    const transaction = transactionView(row);
     return {
-        ...{
-            reference,
-            createdAt,
-            type,
-            title,
-            direction,
-            status,
-            counterparty,
-            note,
-            nairaKobo,
-            feeKobo,
-            assetCode,
-        },
+        ...Object.fromEntries(LINE_FIELDS.map((name) => [name, transaction[name]])),
         nairaInKobo: Number(row.nairaIn),
         nairaOutKobo: Number(row.nairaOut),
         cryptoIn: plain(row.cryptoIn),

@@ -16,7 +16,7 @@ import { decimal, kobo, object, text } from '@crypto-naira/shared/schemas/replyF
 import { z } from 'zod';
 import { Transaction } from '../transactions/transactionReply.js';
 import { asText, sendCsv } from './csv.js';
-import { balancesOver, linesOver } from './queries.js';
+import { LINE_FIELDS, balancesOver, linesOver } from './queries.js';
 
 /** A phone makes the PDF, and holds all of it at once. */
 const MAX_PRINTED_LINES = 2000;
@@ -42,23 +42,12 @@ const COLUMNS = {
     'Crypto out': coins('cryptoOut'),
 };
 
-const Line = Transaction.pick(
-    Object.fromEntries(
-        [
-            'reference',
-            'createdAt',
-            'type',
-            'title',
-            'direction',
-            'status',
-            'counterparty',
-            'note',
-            'nairaKobo',
-            'feeKobo',
-            'assetCode',
-        ].map((name) => [name, true]),
-    ),
-).extend({ nairaInKobo: kobo, nairaOutKobo: kobo, cryptoIn: decimal, cryptoOut: decimal });
+const Line = Transaction.pick(Object.fromEntries(LINE_FIELDS.map((name) => [name, true]))).extend({
+    nairaInKobo: kobo,
+    nairaOutKobo: kobo,
+    cryptoIn: decimal,
+    cryptoOut: decimal,
+});
 
 /** With no dates, the month so far. */
 function periodOf({ now }, { to = lagosDate(now()), from = `${to.slice(0, 8)}01` }) {

@@ -22,9 +22,7 @@ import {
 } from '../../components/ui';
 import { shareText } from '../../platform/share';
 import { useSession } from '../../stores/session';
-import { ConfirmFooter } from '../confirm/ConfirmFooter';
-import { nairaPayment } from '../confirm/nairaPayment';
-import { useConfirm } from '../confirm/useConfirm';
+import { PayFooter } from './PayFooter';
 import { RequestDeposits } from './RequestDeposits';
 import { pillOf, requesterOf } from './status';
 
@@ -98,34 +96,6 @@ function Summary({ request, isOwn }) {
             </Stack>
             <Facts facts={facts} />
         </Card>
-    );
-}
-
-function PayFooter({ request }) {
-    const { id, status, description, shareUrl } = request;
-    const body = {
-        type: 'request_payment',
-        requestId: id,
-        nairaKobo: request.nairaKobo - request.receivedKobo,
-    };
-    const problem = status === 'open' ? null : { message: `This request is already ${status}.` };
-    const confirm = useConfirm({ ...body, isToUser: true, problem }, id);
-    if (problem && !confirm.payment) return null;
-    const facts = [
-        ['To', requesterOf(request)],
-        ['For', description],
-    ];
-    const offers = [
-        confirm.obstacle &&
-            confirm.isOnline && ['Pay by bank transfer', () => openBrowserAsync(shareUrl)],
-    ];
-    return (
-        <ConfirmFooter
-            confirm={confirm}
-            label="Pay"
-            offers={offers}
-            onPress={() => confirm.open(nairaPayment('payment', facts, body))}
-        />
     );
 }
 

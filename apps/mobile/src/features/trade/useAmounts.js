@@ -7,7 +7,7 @@ import { amountProps } from '../../components/amountProps';
 import { usePrice } from '../market/usePrice';
 
 /** The naira amount that each side shows: what is paid, or what comes out after the fee. */
-export const NAIRA_FIELD = { buy: 'nairaKobo', sell: 'payoutKobo' };
+const NAIRA_FIELD = { buy: 'nairaKobo', sell: 'payoutKobo' };
 
 function work({ isCrypto, text }, side, asset, price) {
     if (!text.trim()) return {};
