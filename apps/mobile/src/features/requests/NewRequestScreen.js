@@ -16,12 +16,10 @@ import { UserField, useUserLookup } from '../send/UserField';
 const inNaira = requestFields.omit({ usdCents: true }).extend({ nairaKobo: typedNaira });
 const inDollars = requestFields.omit({ nairaKobo: true }).extend({ usdCents: typedDollars });
 const fromOutside = (fields) =>
-    fields
-        .omit({ payer: true })
-        .refine(({ payerLabel }) => payerLabel, {
-            path: ['payerLabel'],
-            message: 'Say who should pay.',
-        });
+    fields.omit({ payer: true }).refine(({ payerLabel }) => payerLabel, {
+        path: ['payerLabel'],
+        message: 'Say who should pay.',
+    });
 const SCHEMAS = {
     user: inNaira.omit({ payerLabel: true }),
     outside: fromOutside(inNaira),
