@@ -17,10 +17,10 @@ import { TEST_KEYS, startWallet } from './support/wallet.js';
 const TRX = 1_000_000;
 const GAS_WALLET = tronAddress('the operator');
 
-let node, wallet;
+const node = await startTronNode({ after });
+let wallet;
 
 before(async () => {
-    node = await startTronNode({ after });
     const tron = {
         node: node.url,
         xpub: TEST_KEYS.tron.xpub,
