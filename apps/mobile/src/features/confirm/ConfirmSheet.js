@@ -4,16 +4,12 @@ import { DigitsStep } from '../../components/DigitsStep';
 import { Sheet } from '../../components/Sheet';
 import { Button, Card, Facts, Notice, Text } from '../../components/ui';
 import { CheckingNotice } from './CheckingNotice';
-import { useSecondsLeft } from './countdown';
+import { useHasRunOut, useSecondsLeft } from './countdown';
 import { useIntent } from './IntentProvider';
 
 function PinEntry({ confirm, isSending }) {
     const { navigate } = useNavigation();
     const secondsLeft = useSecondsLeft(confirm.payment.countdown);
-    const hasExpired = secondsLeft === 0 && !isSending;
-    useEffect(() => {
-        if (hasExpired) confirm.refuse({ code: 'QUOTE_EXPIRED' });
-    }, [hasExpired, confirm]);
 
     function forgot() {
         confirm.close();
@@ -35,6 +31,11 @@ function PinEntry({ confirm, isSending }) {
 export function ConfirmSheet({ confirm }) {
     const { isSending } = useIntent();
     const { payment, isChecking, isOnline, paymentObstacle } = confirm;
+    const hasExpired = useHasRunOut(payment?.countdown) && !isSending && !isChecking;
+    useEffect(() => {
+        if (hasExpired) confirm.refuse({ code: 'QUOTE_EXPIRED' });
+    }, [hasExpired, confirm]);
+
     if (!payment) return null;
     const obstacle = !isChecking && !isSending && paymentObstacle;
     return (

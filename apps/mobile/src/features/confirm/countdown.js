@@ -13,3 +13,7 @@ export function useSecondsLeft(countdown) {
         countdown ? Math.max(Math.ceil((countdown.lifeMs - ms) / 1000), 0) : null,
     );
 }
+
+export function useHasRunOut(countdown) {
+    return useElapsed(countdown?.stopwatch, (ms) => ms >= countdown?.lifeMs);
+}

@@ -11,9 +11,11 @@ export function usePrice(assetCode, everyMs) {
         : data?.prices.find((price) => price.assetCode === assetCode);
     const ageMs = reading && Date.parse(data.serverTime) - Date.parse(reading.fetchedAt);
     const isFresh = useElapsed(data?.stopwatch, (ms) => ageMs + ms <= PRICE_LIFE_MS);
+    // A price that only grew old here, as the phone slept, is no sign that the server has none.
+    const wasServed = !error && ageMs <= PRICE_LIFE_MS;
     return {
         price: isFresh ? reading : undefined,
-        isUnavailable: isFetched && !isFresh,
+        isUnavailable: isFetched && !isFresh && !wasServed,
         isPaused: data?.tradingPaused,
     };
 }
