@@ -61,7 +61,7 @@ export function createRails({ urls, token, mode }) {
                 query,
                 dispatcher,
                 body: route.method === 'GET' ? undefined : JSON.stringify(body),
-                signal: giveUp.signal,
+                signal: giveUp,
             });
             const succeeded = reply.statusCode >= 200 && reply.statusCode < 300;
             if (succeeded && route.reply) return route.reply.parse(await reply.body.json());
