@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { api } from '../../api/client';
 import { keys } from '../../api/keys';
@@ -9,9 +9,14 @@ import { createIntentKeeper } from './intentKeeper';
 const EAGER_LOOKUPS = 40;
 
 const IntentContext = createContext(null);
+// Apart, so that a whole form is not drawn again between the last digit and the send.
+const SubmitContext = createContext(null);
 
-/** `{inDoubt, isSending, wasNotFound, submit, hide}`. `submit` gives whether the outcome is known. */
+/** `{inDoubt, isSending, wasNotFound, hide}` */
 export const useIntent = () => useContext(IntentContext);
+
+/** `submit(payment)`, which gives whether the outcome is known. */
+export const useSubmitPayment = () => useContext(SubmitContext);
 
 function present(client, { transaction, isEarlier }) {
     // They are read again once the result is on screen.
@@ -43,14 +48,22 @@ export function IntentProvider({ userId, children }) {
     }, [transaction, client, keeper]);
 
     const wasNotFound = lookup.isSuccess && !transaction;
-    const value = useMemo(() => {
-        async function submit(payment) {
+    const intent = useMemo(
+        () => ({ inDoubt, isSending, wasNotFound, hide: keeper.hide }),
+        [inDoubt, isSending, wasNotFound, keeper],
+    );
+    const submit = useCallback(
+        async (payment) => {
             const outcome = await keeper.submit(payment);
             if (outcome) present(client, outcome);
             return Boolean(outcome);
-        }
-        return { inDoubt, isSending, wasNotFound, submit, hide: keeper.hide };
-    }, [inDoubt, isSending, wasNotFound, client, keeper]);
+        },
+        [client, keeper],
+    );
 
-    return <IntentContext value={value}>{children}</IntentContext>;
+    return (
+        <SubmitContext value={submit}>
+            <IntentContext value={intent}>{children}</IntentContext>
+        </SubmitContext>
+    );
 }

@@ -5,7 +5,7 @@ import { useOverview } from '../../api/queries';
 import { unlockDevice } from '../../platform/deviceUnlock';
 import { useIsOnline } from '../../stores/connection';
 import { usePreferences } from '../../stores/preferences';
-import { useIntent } from './IntentProvider';
+import { useSubmitPayment } from './IntentProvider';
 import { obstacleTo } from './obstacle';
 
 /**
@@ -15,7 +15,7 @@ import { obstacleTo } from './obstacle';
  */
 export function useConfirm(needs, subject, onRefused) {
     const client = useQueryClient();
-    const { submit } = useIntent();
+    const submit = useSubmitPayment();
     const isOnline = useIsOnline();
     const overview = useOverview({ staleTime: 2000 }).data;
     const [{ payment, isChecking, refused }, setState] = useState({});
