@@ -5,7 +5,10 @@ import { useColors } from '../theme';
 const { Navigator, Screen } = createNativeStackNavigator();
 const NO_PAGE_TITLES = { enabled: false };
 
-/** A stack of `screens`, by route name. It starts at the first. Screens draw their own headers. */
+/**
+ * A stack that starts at its first screen. `screens` has a function for each route name, which gives
+ * the screen, so that its module is run only when it is opened. Screens draw their own headers.
+ */
 export function AppStack({ screens, children, ...container }) {
     const theme = {
         ...DefaultTheme,
@@ -14,8 +17,8 @@ export function AppStack({ screens, children, ...container }) {
     return (
         <NavigationContainer theme={theme} documentTitle={NO_PAGE_TITLES} {...container}>
             <Navigator screenOptions={{ headerShown: false }}>
-                {Object.entries(screens).map(([name, component]) => (
-                    <Screen key={name} name={name} component={component} />
+                {Object.entries(screens).map(([name, getComponent]) => (
+                    <Screen key={name} name={name} getComponent={getComponent} />
                 ))}
             </Navigator>
             {children}

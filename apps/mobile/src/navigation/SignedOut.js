@@ -9,15 +9,15 @@ export function SignedOut() {
     return (
         <AppStack
             screens={{
-                Welcome: WelcomeScreen,
-                SignUp: SignUpScreen,
-                SignIn: SignInScreen,
-                ForgotPassword: ForgotPasswordScreen,
+                Welcome: () => WelcomeScreen,
+                SignUp: () => SignUpScreen,
+                SignIn: () => SignInScreen,
+                ForgotPassword: () => ForgotPasswordScreen,
             }}
         />
     );
 }
 
 export function NeedsPin() {
-    return <AppStack screens={{ SetPin: SetPinScreen }} />;
+    return <AppStack screens={{ SetPin: () => SetPinScreen }} />;
 }

@@ -10,10 +10,10 @@ const { Navigator, Screen } = createBottomTabNavigator();
 export function Tabs() {
     return (
         <Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-            <Screen name="Home" component={HomeScreen} />
-            <Screen name="Wallets" component={WalletsScreen} />
-            <Screen name="Transactions" component={TransactionsScreen} />
-            <Screen name="More" component={MoreScreen} />
+            <Screen name="Home" getComponent={() => HomeScreen} />
+            <Screen name="Wallets" getComponent={() => WalletsScreen} />
+            <Screen name="Transactions" getComponent={() => TransactionsScreen} />
+            <Screen name="More" getComponent={() => MoreScreen} />
         </Navigator>
     );
 }

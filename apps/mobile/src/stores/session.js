@@ -11,6 +11,8 @@ export const useSession = create(() => ({ isRestored: false, session: null }));
 
 export const currentSession = () => useSession.getState().session;
 
+export const readSavedSession = async () => JSON.parse(await vault.read(SESSION));
+
 /** iOS keeps the Keychain when an app is deleted, and drops its other storage. */
 async function isFromThisInstall({ userId }) {
     return (await AsyncStorage.getAllKeys()).some((key) =>
@@ -21,7 +23,7 @@ async function isFromThisInstall({ userId }) {
 export async function restoreSession() {
     let session = null;
     try {
-        const saved = JSON.parse(await vault.read(SESSION));
+        const saved = await readSavedSession();
         if (saved && (await isFromThisInstall(saved))) session = saved;
         else await vault.erase(SESSION);
         await AsyncStorage.setItem(INSTALLED, 'yes').catch(() => {});
