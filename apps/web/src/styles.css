@@ -36,7 +36,7 @@
     .figures {
         @apply w-full text-right whitespace-nowrap tabular-nums;
         :is(th, td) {
-            @apply px-4 py-3 first:text-left;
+            @apply px-2.5 py-3 first:pl-4 first:text-left last:pr-4;
         }
         thead th {
             @apply font-medium text-quiet;

@@ -24,6 +24,7 @@ th, p, thead { color: ${light.quiet}; font-weight: 400; text-align: left; }
 td { text-align: right; overflow-wrap: break-word; }
 td:nth-child(2) { overflow-wrap: anywhere; }
 .lines td:nth-child(2) { text-align: left; }
+.lines tr > :not(:nth-child(2)) { white-space: pre; }
 </style>
 <h1>Crypto Naira ${kind}</h1>
 ${isSandbox ? '<p><b>Sandbox: no real money moved.</b></p>' : ''}

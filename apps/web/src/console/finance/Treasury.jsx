@@ -6,8 +6,8 @@ import { MoneyInputs } from '../adjustments/Proposal.jsx';
 import { Section } from '../Lists.jsx';
 
 const DIRECTIONS = [
-    ['in', 'Into the bank or custody'],
-    ['out', 'Out of the bank or custody'],
+    ['in', 'Money in'],
+    ['out', 'Money out'],
 ];
 const PURPOSES = [
     ['capital', 'Our own money'],
@@ -33,7 +33,7 @@ export function Treasury({ float: { bankKobo, ledgerKobo } }) {
                     What has been recorded
                 </Link>
             </Section>
-            <Section title="Record money that you have moved">
+            <Section title="Record a move at the bank or in custody">
                 <div className="card">
                     <ActionForm
                         path="/adjustments"
