@@ -75,7 +75,9 @@ export function sandboxClient(apiUrl, railsUrl) {
 
     async function codeFor(contact) {
         const { messages } = await control('GET', '/state');
-        return messages.find(({ to }) => to === contact)?.text.match(/\b\d{6}\b/)?.[0];
+        return messages
+            .map(({ to, text }) => to === contact && text.match(/^\d{6}(?= is your)/)?.[0])
+            .find(Boolean);
     }
 
     return {
