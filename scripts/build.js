@@ -17,6 +17,7 @@ const BUILDS = [
             'apps/mobile/public',
             'apps/mobile/assets',
             'apps/mobile/app.json',
+            'apps/mobile/index.js',
             'apps/mobile/metro.config.js',
         ],
         run: () => exportApp(['web'], 'dist'),
