@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
 import { OFFLINE_ROOTS } from '../api/keys';
@@ -70,6 +70,11 @@ function ClockWatch() {
     return null;
 }
 
+/** Screens wait the moment that the saved data takes, so that they are drawn once. */
+function WhenRestored({ children }) {
+    return useIsRestoring() ? null : children;
+}
+
 /** One user's server data and offline cache. Both go when that user signs out. */
 export function UserData({ userId, children }) {
     const [client] = useState(createClient);
@@ -95,7 +100,7 @@ export function UserData({ userId, children }) {
             onSuccess={() => void client.invalidateQueries()}
         >
             <ClockWatch />
-            {children}
+            <WhenRestored>{children}</WhenRestored>
         </PersistQueryClientProvider>
     );
 }
