@@ -13,8 +13,10 @@ test('a lost reply shows "Checking…", and a restart finds the one sale', async
     await phone.startSale('10');
     await phone.enterPin();
     await phone.sees('Checking…');
+    // The app is closed first, or it could find the sale before the restart.
+    await page.goto('about:blank');
     await page.unrouteAll();
-    await page.reload();
+    await page.goto(stack.appUrl);
     await expect(phone.heading('Paid')).toBeVisible();
     expect([await user.balance(), (await user.sales()).length]).toEqual(['90', 1]);
 });
