@@ -50,7 +50,7 @@ export function ResultScreen({ navigation, route }) {
                         <Outcome transaction={transaction} isSlow={isSlow} />
                         <Facts facts={[['Reference', transaction.reference]]} />
                         <Inline wrap>
-                            <ReceiptButton transaction={transaction} />
+                            <ReceiptButton grow transaction={transaction} />
                             {!canSellNow && (
                                 <NextSaleButton grow kind="secondary" transaction={transaction} />
                             )}

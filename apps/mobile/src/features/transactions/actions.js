@@ -7,14 +7,14 @@ import { useIsOnline } from '../../stores/connection';
 import { nextSaleOf } from './nextSale';
 import { shareReceipt } from './receipt';
 
-export function ReceiptButton({ transaction }) {
+export function ReceiptButton({ transaction, grow }) {
     const me = useMe().data;
     const share = useMutation({ mutationFn: () => shareReceipt(transaction, me) });
     if (transaction.status !== 'completed') return null;
     return (
         <>
             <Button
-                grow
+                grow={grow}
                 kind="secondary"
                 icon={Share2}
                 label="Share receipt"
