@@ -1,7 +1,7 @@
 import { keys } from '../../api/keys';
 import { useGet } from '../../api/queries';
 import { CopyButton } from '../../components/CopyButton';
-import { Card, Facts, Loaded, Screen, Text } from '../../components/ui';
+import { Amount, Card, Facts, Loaded, Screen, Text } from '../../components/ui';
 
 export function FundScreen() {
     const query = useGet(keys.nairaAccount, '/naira-account');
@@ -14,9 +14,9 @@ export function FundScreen() {
             <Loaded query={query}>
                 {({ virtualAccountNumber, virtualBankName, virtualAccountName }) => (
                     <Card>
-                        <Text variant="display" center figures selectable>
+                        <Amount variant="display" center selectable>
                             {virtualAccountNumber}
-                        </Text>
+                        </Amount>
                         <CopyButton label="Copy account number" text={virtualAccountNumber} />
                         <Facts
                             facts={[
