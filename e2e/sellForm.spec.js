@@ -105,12 +105,17 @@ test("a double tap has one tap's effect, and our own payment makes no banner and
 }) => {
     const user = await stack.newUser({ USDT: '100' });
     await user.api('POST', '/notifications/read', {});
+    const browser = await page.context().newCDPSession(page);
+    /** The touches are 250 ms apart, and the app hears of the second late, as on a busy phone. */
     async function tapTwice(name) {
         await phone.button(name).click({ trial: true });
         const { x, y, width, height } = await phone.button(name).boundingBox();
-        for (const pauseMs of [250, 500]) {
-            await page.mouse.click(x + width / 2, y + height / 2);
-            await page.waitForTimeout(pauseMs);
+        const touch = { x: x + width / 2, y: y + height / 2, button: 'left', clickCount: 1 };
+        const first = Date.now() / 1000;
+        for (const timestamp of [first, first + 0.25]) {
+            for (const type of ['mousePressed', 'mouseReleased'])
+                await browser.send('Input.dispatchMouseEvent', { ...touch, type, timestamp });
+            await page.waitForTimeout(500);
         }
     }
     await phone.signIn(user);

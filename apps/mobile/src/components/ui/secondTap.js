@@ -7,8 +7,9 @@ const NEAR = 24;
 let last;
 
 export function isSecondTap(event) {
-    const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
-    const at = performance.now();
+    const { pageX: x, pageY: y, timestamp, timeStamp } = event?.nativeEvent ?? {};
+    // The touch's own time, as a phone and a browser spell it: a busy app hears of it late.
+    const at = timestamp ?? timeStamp;
     if (x && last && at - last.at < SOON_MS && Math.hypot(x - last.x, y - last.y) < NEAR)
         return true;
     last = { x, y, at };
